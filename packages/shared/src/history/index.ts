@@ -1,0 +1,4 @@
+export * from './defectGroups';
+export * from './testHistory';
+export * from './testSummary';
+export * from './testText';

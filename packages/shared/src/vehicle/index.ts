@@ -1,0 +1,3 @@
+export * from './age';
+export * from './fuel';
+export * from './names';
