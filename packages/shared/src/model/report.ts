@@ -10,15 +10,18 @@ const providerResultSchema = z.object({
   firstUseYear: z.int().optional(),
 });
 
+export const providersSchema = z.object({ mot: providerResultSchema, tax: providerResultSchema });
+
 const reportBodySchema = z.object({
   vehicle: vehicleSchema,
   tests: z.array(motTestBodySchema),
   motAvailable: z.boolean().optional(),
   taxAvailable: z.boolean().optional(),
-  providers: z.object({ mot: providerResultSchema, tax: providerResultSchema }).optional(),
+  providers: providersSchema.optional(),
 });
 
 export type ProviderResult = z.infer<typeof providerResultSchema>;
+export type ProviderResults = z.infer<typeof providersSchema>;
 
 /** The least that a `GET /vehicle/{reg}` body holds. */
 export type ReportBody = z.infer<typeof reportBodySchema>;

@@ -1,5 +1,5 @@
 export * from './countdown';
 export type { DueStatus } from './dueStatus';
-export { getMotDueDate, getMotExpiryDate, resolveMotStatus } from './motDates';
+export { getMotDueDate, getMotExpiryDate, mayBeMotExempt, resolveMotStatus } from './motDates';
 export * from './motStatus';
 export * from './taxStatus';

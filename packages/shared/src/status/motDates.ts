@@ -26,6 +26,14 @@ export function getMotDueDate({ vehicle, tests }: ReportBody, today: IsoDate): I
   );
 }
 
+/** True when the vehicle was built or first used over 40 years before `date`. */
+export function mayBeMotExempt(vehicle: Vehicle, date: IsoDate): boolean {
+  // A rebuilt or imported classic can have a first-use date decades after its manufacture.
+  const latestBuildDate = vehicle.manufactureYear ? `${vehicle.manufactureYear}-12-31` : undefined;
+  const cutoffDate = addToDate(date, -EXEMPTION_AGE_YEARS, 'year');
+  return [getAgeStartDate(vehicle), latestBuildDate].some((startDate) => startDate && startDate < cutoffDate);
+}
+
 /** Derives the MOT status on `today`. `vehicle.motStatus` decides only when there is no date and no test. */
 export function resolveMotStatus(
   vehicle: Vehicle,
@@ -34,12 +42,7 @@ export function resolveMotStatus(
 ): Vehicle['motStatus'] {
   const expiryDate = getMotExpiryDate(vehicle, tests);
   if (expiryDate ? expiryDate >= today : vehicle.motStatus === 'Valid') return 'Valid';
-
-  const startDate = getAgeStartDate(vehicle);
-  // A rebuilt or imported classic can have a first-use date decades after its manufacture.
-  const latestBuildDate = vehicle.manufactureYear ? `${vehicle.manufactureYear}-12-31` : undefined;
-  const exemptionCutoff = addToDate(today, -EXEMPTION_AGE_YEARS, 'year');
-  if ([startDate, latestBuildDate].some((date) => date && date < exemptionCutoff)) return 'NotRequired';
+  if (mayBeMotExempt(vehicle, today)) return 'NotRequired';
 
   const hasOnlyFailures = tests.length > 0 && tests.every((test) => test.result === 'Failed');
   return expiryDate || hasOnlyFailures ? 'Expired' : vehicle.motStatus;

@@ -25,3 +25,7 @@ export function getFuelKind(fuelType: string | undefined): FuelKind {
 export function formatFuel(fuelType: string): string {
   return FUELS.get(fuelType.toUpperCase())?.label ?? toSentenceCase(fuelType);
 }
+
+export function isZeroEmission(fuelType: string | undefined): boolean {
+  return ['electric', 'fuel-cell'].includes(getFuelKind(fuelType));
+}

@@ -1,0 +1,3 @@
+export * from './emissionZones';
+export { getRegistrationPeriod } from './registrationPeriod';
+export { estimateYearlyTax, type YearlyTax } from './yearlyTax';

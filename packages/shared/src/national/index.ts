@@ -1,0 +1,3 @@
+export { NATIONAL_FIGURES_CREDIT } from './figures';
+export * from './similarCars';
+export * from './vehicleClass';

@@ -1,0 +1,3 @@
+export { plateCandidates } from './candidates';
+export { suggestRegistrations } from './formats';
+export type { RecognisedLine } from './spans';

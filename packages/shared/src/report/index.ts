@@ -1,0 +1,4 @@
+export * from './analysis';
+export * from './comparison';
+export * from './savedReport';
+export * from './vehicleFacts';
