@@ -1,6 +1,6 @@
 import { formatDate } from '../calendar';
-import { formatDistance } from '../format';
-import type { DistanceUnit } from '../model';
+import { formatDistance, formatInteger } from '../format';
+import type { Defect, DistanceUnit, LabelledValue } from '../model';
 import { describeDefectCounts } from './defectGroups';
 import type { HistoryTest } from './testHistory';
 
@@ -18,4 +18,28 @@ export function describeTest(test: HistoryTest, unit: DistanceUnit): string {
 /** Returns the text that stands in place of an empty defect list. */
 export function describeEmptyDefectList(test: HistoryTest): string {
   return test.defectsPublished ? 'No defects recorded' : 'Northern Ireland does not publish defects';
+}
+
+export function formatDefectText(defect: Defect): string {
+  return defect.text || 'Not recorded';
+}
+
+function describeOdometer(test: HistoryTest, unit: DistanceUnit): string {
+  const { miles, odometerValue = 0, odometerUnit = 'mi' } = test;
+  if (miles === undefined) return test.odometerResultType === 'Unreadable' ? 'Unreadable' : 'Not recorded';
+  const recordedText =
+    odometerUnit === unit ? '' : ` (recorded as ${formatInteger(odometerValue)} ${odometerUnit})`;
+  return formatDistance(miles, unit) + recordedText;
+}
+
+export function listTestFacts(test: HistoryTest, unit: DistanceUnit): LabelledValue[] {
+  const missingExpiryText = test.result === 'Failed' ? 'No certificate issued' : 'Not recorded';
+  return [
+    { label: 'Odometer', value: describeOdometer(test, unit) },
+    { label: 'Expiry date', value: test.expiryDate ? formatDate(test.expiryDate) : missingExpiryText },
+    {
+      label: 'Test number',
+      value: test.testNumber?.replace(/^(\d{4})(\d{4})(\d{4})$/, '$1 $2 $3') ?? 'Not recorded',
+    },
+  ];
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { convertFromMiles, convertToMiles, formatDistance, formatInteger, formatPounds } from '../format';
-import type { DistanceUnit } from '../model';
+import type { DistanceUnit, VehicleNote } from '../model';
 
 const MAX_PRICE_POUNDS = 10_000_000;
+const MAX_NOTE_LENGTH = 2000;
 
 /** Digits, optionally grouped in threes, with up to two decimals and an optional "k" for thousands. */
 const TYPED_NUMBER = /^(\d{1,3}(?:(?:, ?|[ '’])\d{3})+|\d+)(\.\d{0,2})? ?(k)?$/;
@@ -71,7 +72,7 @@ export function createOdometerInputSchema(unit: DistanceUnit): z.ZodType<number,
 }
 
 /** Parses a typed price ("£4,995", "4995.00", "5k") to whole pounds. */
-export const priceInputSchema = z.string().transform((input, context) => {
+const priceInputSchema = z.string().transform((input, context) => {
   const numberText = normaliseTypedText(input).replace(POUNDS_AFFIX, '');
   const pounds = parseTypedNumber(numberText);
   if (pounds === undefined) return rejectInput(context, describeInvalidNumber(numberText));
@@ -80,3 +81,23 @@ export const priceInputSchema = z.string().transform((input, context) => {
   }
   return pounds;
 });
+
+function allowBlank<T>(schema: z.ZodType<T, string>): z.ZodType<T | undefined, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(schema.optional());
+}
+
+/** Builds the schema for the note form, in which every field may be left blank. */
+export function createNoteInputSchema(
+  unit: DistanceUnit,
+): z.ZodType<VehicleNote, Record<keyof VehicleNote, string>> {
+  return z.object({
+    askingPricePounds: allowBlank(priceInputSchema),
+    advertisedMiles: allowBlank(createOdometerInputSchema(unit)),
+    text: allowBlank(
+      z.string().max(MAX_NOTE_LENGTH, `Keep the note to ${formatInteger(MAX_NOTE_LENGTH)} characters`),
+    ),
+  });
+}

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-export const NOTE_TEXT_MAX_LENGTH = 2000;
-
 const vehicleNoteSchema = z.object({
   askingPricePounds: z.number().positive().optional(),
   /** Unrounded, so that a figure typed in km converts back to itself. */

@@ -1,0 +1,73 @@
+import { formatInteger, type DueStatus } from '@platetale/shared';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { getTint, spacing } from '../../lib/theme';
+import { Card } from '../Card';
+import { ExternalLinkButton } from '../ExternalLinkButton';
+import { Icon, TONE_ICONS } from '../Icon';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+
+/** Below this width at the user's text size, the two cards stack. */
+const MIN_CARD_WIDTH = 136;
+
+function Headline({ status: { countdown, label, tone } }: { status: DueStatus }): ReactNode {
+  if (!countdown || countdown.daysLeft <= 0) {
+    return (
+      <Text variant="title" color={tone} style={styles.textHeadline}>
+        {countdown?.text ?? label}
+      </Text>
+    );
+  }
+  const figure = formatInteger(countdown.daysLeft);
+  return (
+    <Text variant="figure" color={tone}>
+      {figure}
+      <Text variant="bodyStrong" color={tone} style={styles.figureSuffix}>
+        {countdown.text.slice(figure.length)}
+      </Text>
+    </Text>
+  );
+}
+
+export function StatusCard({ title, status }: { title: string; status: DueStatus }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const { label, tone, countdown, details, link } = status;
+  return (
+    <Card
+      role="group"
+      aria-label={`${title} status`}
+      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale, borderColor: getTint(tone).borderColor }]}
+    >
+      <Row spread wrap>
+        <Text variant="overline" color="muted">
+          {title}
+        </Text>
+        <Row gap="xs" style={styles.label}>
+          <Icon name={TONE_ICONS[tone]} color={tone} size={16} />
+          {countdown && (
+            <Text variant="bodyStrong" color={tone}>
+              {label}
+            </Text>
+          )}
+        </Row>
+      </Row>
+      <Headline status={status} />
+      {details.map((detail) => (
+        <Text key={detail} variant="caption" color="muted">
+          {detail}
+        </Text>
+      ))}
+      {link && <ExternalLinkButton {...link} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.xs, padding: 14 },
+  label: { flexShrink: 1 },
+  textHeadline: { paddingVertical: spacing.md },
+  // On phones, a nested line height would replace the figure's and clip it.
+  figureSuffix: { lineHeight: undefined },
+});

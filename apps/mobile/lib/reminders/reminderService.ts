@@ -1,0 +1,122 @@
+import {
+  createReminderFieldsSchema,
+  followRenewal,
+  formatVehicleLabel,
+  getOfficialDueDate,
+  getProviderResults,
+  resolveFireTime,
+  toUkDate,
+  type DueType,
+  type Reminder,
+  type ReminderFields,
+  type VehicleReport,
+} from '@platetale/shared';
+import { Mutex } from 'async-mutex';
+
+import { UserFacingError } from '../errors';
+import { syncNotifications, type SyncDependencies } from './notificationSync';
+
+export interface ReminderDraft {
+  registration: string;
+  type: DueType;
+  fields: ReminderFields;
+  /** Absent when a reminder is edited after its vehicle's report was removed. */
+  report?: VehicleReport;
+}
+
+export interface ReminderService {
+  /** Replaces the vehicle's reminder of that type. It is saved as disabled when permission is denied. */
+  saveReminder(draft: ReminderDraft): Promise<Reminder>;
+  /** Resolves to the resulting state, which is false when permission is denied. */
+  setEnabled(id: string, enabled: boolean): Promise<boolean>;
+  deleteReminder(id: string): Promise<void>;
+  /** Reschedules what the system has lost and cancels what no reminder owns. */
+  reconcileNotifications(): Promise<void>;
+  /** Moves the vehicle's reminders to the dates in a newly fetched `report`. */
+  applyReport(report: VehicleReport): Promise<void>;
+}
+
+function resolveFireAt(fields: ReminderFields): string {
+  const { error } = createReminderFieldsSchema(toUkDate(Date.now())).safeParse(fields);
+  const [issue] = error?.issues ?? [];
+  if (issue) throw new UserFacingError(`Invalid reminder field ${issue.path.join('.')}`, issue.message);
+  return new Date(resolveFireTime(fields.dueDate, fields, Date.now())).toISOString();
+}
+
+function describeVehicle(report: VehicleReport, type: DueType): Partial<Reminder> {
+  const officialDueDate = getOfficialDueDate(report, type, toUkDate(Date.now()));
+  return {
+    vehicleLabel: formatVehicleLabel(report.vehicle),
+    vehicleIdentity: getProviderResults(report),
+    ...(officialDueDate && { officialDueDate }),
+  };
+}
+
+export function createReminderService(
+  dependencies: SyncDependencies,
+  createUuid: () => string,
+): ReminderService {
+  const { storedReminders, scheduler } = dependencies;
+  const mutex = new Mutex();
+
+  async function saveReminder({ registration, type, fields, report }: ReminderDraft): Promise<Reminder> {
+    const existing = (await storedReminders.read()).find(
+      (other) => other.registration === registration && other.type === type,
+    );
+    // The prompt can stay open for minutes, so the fire time is resolved after it.
+    const enabled = await scheduler.requestPermission();
+    const reminder: Reminder = {
+      ...(existing ?? {
+        id: createUuid(),
+        registration,
+        type,
+        vehicleLabel: 'vehicle',
+        createdAt: new Date().toISOString(),
+        followsPlate: true,
+      }),
+      ...(report && existing?.followsPlate !== false && describeVehicle(report, type)),
+      ...fields,
+      enabled,
+      fireAt: resolveFireAt(fields),
+    };
+    await syncNotifications(dependencies, reminder);
+    return reminder;
+  }
+
+  async function setEnabled(id: string, shouldEnable: boolean): Promise<boolean> {
+    const reminder = (await storedReminders.read()).find((other) => other.id === id);
+    if (!reminder) return false;
+    const enabled = shouldEnable && (await scheduler.requestPermission());
+    const needsFireTime = enabled && reminder.dueDate >= toUkDate(Date.now());
+    await syncNotifications(dependencies, {
+      ...reminder,
+      enabled,
+      fireAt: needsFireTime ? resolveFireAt(reminder) : reminder.fireAt,
+    });
+    return enabled;
+  }
+
+  async function deleteReminder(id: string): Promise<void> {
+    await storedReminders.update((reminders) => reminders.filter((reminder) => reminder.id !== id));
+    await syncNotifications(dependencies);
+  }
+
+  async function applyReport(report: VehicleReport): Promise<void> {
+    for (const type of ['MOT', 'Tax']) {
+      const reminders = await storedReminders.read();
+      const reminder = reminders.find(
+        (other) => other.registration === report.vehicle.registration && other.type === type,
+      );
+      const renewed = reminder && followRenewal(reminder, report, Date.now());
+      if (renewed !== reminder) await syncNotifications(dependencies, renewed);
+    }
+  }
+
+  return {
+    saveReminder: (draft) => mutex.runExclusive(() => saveReminder(draft)),
+    setEnabled: (id, enabled) => mutex.runExclusive(() => setEnabled(id, enabled)),
+    deleteReminder: (id) => mutex.runExclusive(() => deleteReminder(id)),
+    reconcileNotifications: () => mutex.runExclusive(() => syncNotifications(dependencies)),
+    applyReport: (report) => mutex.runExclusive(() => applyReport(report)),
+  };
+}
