@@ -1,0 +1,22 @@
+/** Defect wording in the style of the MOT inspection manual. */
+export const DEFECTS = {
+  tyreWorn: 'Offside Front Tyre worn close to the legal limit, 2mm (5.2.3 (e))',
+  tyrePerished: 'Nearside Rear Tyre perishing on the outer wall (5.2.3 (d) (ii))',
+  tyreCords: 'Offside Front Tyre has cords exposed on the inner edge (5.2.3 (d) (ii))',
+  padsThin: 'Front Brake pads wearing thin, about 3mm left (1.1.13 (a) (ii))',
+  brakeBindingSlightly: 'Nearside Rear Service brake binding slightly (1.2.1 (f))',
+  brakeBinding: 'Nearside Rear Service brake binding excessively when released (1.2.1 (f))',
+  brakePipeCorroded: 'Rear Brake pipe lightly corroded above the axle (1.1.11 (c))',
+  brakePipeUnsafe: 'Rear Brake pipe corroded through above the axle (1.1.11 (c))',
+  parkingBrake: 'Parking brake efficiency below the requirement, 11% (1.4.2 (a) (i))',
+  armBushWorn: 'Nearside Front Suspension arm bush worn, slight movement (5.3.4 (a) (i))',
+  springBroken: 'Offside Front Coil spring fractured at the lower turn (5.3.1 (b) (i))',
+  shockMisting: 'Nearside Rear Shock absorber shows light misting (5.3.2 (b))',
+  trackRodPlay: 'Offside Track rod end ball joint has a little play (2.1.3 (b) (i))',
+  gaiterSplit: 'Nearside Steering rack gaiter split at the inner end (2.1.3 (g) (ii))',
+  subFrameCorroded: 'Rear Sub-frame corroded on the surface, not weakened (5.3.3 (b) (i))',
+  sillCorroded: 'Offside Seat belt anchorage prescribed area corroded, outer sill holed (7.1.1 (a) (i))',
+  exhaustLeak: 'Rear Exhaust has a minor leak at the silencer joint (6.1.2 (a))',
+  bulbBlown: 'Nearside Stop lamp not working, bulb blown (4.3.1 (a) (ii))',
+  chainSlack: 'Drive chain slightly loose (6.2.1 (c) (i))',
+};
