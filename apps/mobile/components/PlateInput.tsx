@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import type { PlateForm } from '../hooks/usePlateForm';
-import { colors, fonts, radii, spacing } from '../lib/theme';
+import { colors, fonts, LITERAL_GLYPHS, radii, spacing } from '../lib/theme';
 import { FieldError } from './InlineNote';
 import { Column } from './Layout';
 import { Text } from './Text';
+
+const MAX_FONT_SIZE = 38;
 
 /** The registration field, drawn as a white front plate. */
 export function PlateInput({ form, onSubmit }: { form: PlateForm; onSubmit(): void }): ReactNode {
@@ -14,6 +16,8 @@ export function PlateInput({ form, onSubmit }: { form: PlateForm; onSubmit(): vo
     field: { value, onChange, onBlur },
     fieldState,
   } = useController({ control: form.control, name: 'registration' });
+  // Sized from the screen, so that a plate of the widest letters fits.
+  const fontSize = Math.min(MAX_FONT_SIZE, useWindowDimensions().width / 10);
   return (
     <Column gap="sm">
       <View style={styles.plate}>
@@ -38,7 +42,7 @@ export function PlateInput({ form, onSubmit }: { form: PlateForm; onSubmit(): vo
           returnKeyType="search"
           keyboardAppearance="dark"
           maxFontSizeMultiplier={1}
-          style={styles.input}
+          style={[styles.input, { fontSize }]}
         />
       </View>
       <FieldError message={fieldState.error?.message} />
@@ -62,12 +66,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.plateBand,
   },
   input: {
+    ...LITERAL_GLYPHS,
     flex: 1,
     minWidth: 0,
     padding: 0,
     color: colors.ink,
     fontFamily: fonts.bold,
-    fontSize: 36,
     letterSpacing: 2,
     textAlign: 'center',
   },

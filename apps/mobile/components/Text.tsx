@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, typography, type ColorName } from '../lib/theme';
+import { colors, LITERAL_GLYPHS, typography, type ColorName } from '../lib/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -19,4 +19,4 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   );
 }
 
-const styles = StyleSheet.create({ ...typography, base: { flexShrink: 1 } });
+const styles = StyleSheet.create({ ...typography, base: { ...LITERAL_GLYPHS, flexShrink: 1 } });

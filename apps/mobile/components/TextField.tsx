@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, MIN_TOUCH_TARGET, radii, spacing, typography } from '../lib/theme';
+import { colors, LITERAL_GLYPHS, MIN_TOUCH_TARGET, radii, spacing, typography } from '../lib/theme';
 import { FieldError } from './InlineNote';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -44,6 +44,7 @@ export function TextField<TValues extends FieldValues, TOutput>({
 const styles = StyleSheet.create({
   input: {
     ...typography.bodyLarge,
+    ...LITERAL_GLYPHS,
     minHeight: MIN_TOUCH_TARGET,
     padding: spacing.md,
     color: colors.text,

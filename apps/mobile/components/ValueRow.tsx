@@ -13,7 +13,7 @@ export function ValueRow({ label, value, tone, icon }: LabelledValue & { icon?: 
     <Row style={[cardStyles.row, styles.row]}>
       <Row fill spread wrap gap="md">
         <Text color="muted">{label}</Text>
-        <Text variant="bodyStrong" color={tone}>
+        <Text variant="bodyStrong" color={tone} align="right" style={styles.value}>
           {value}
         </Text>
       </Row>
@@ -22,4 +22,4 @@ export function ValueRow({ label, value, tone, icon }: LabelledValue & { icon?: 
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: MIN_TOUCH_TARGET } });
+const styles = StyleSheet.create({ row: { minHeight: MIN_TOUCH_TARGET }, value: { marginLeft: 'auto' } });

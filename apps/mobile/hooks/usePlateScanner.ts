@@ -12,9 +12,9 @@ type PhotoSource = () => Promise<PlatePhoto | undefined>;
 
 export interface PlateScanner {
   isReading: boolean;
-  hasFailed: boolean;
-  /** Best first. Empty when a photo held no plate, and `undefined` before any photo is read. */
-  candidates?: string[];
+  problem?: 'reader-failed' | 'no-plate';
+  /** Present when the last photo held a plate. Its candidates are best first. */
+  reading?: { source: PlatePhoto['source']; candidates: string[] };
   scanPhoto(getPhoto: PhotoSource): void;
   choosePhoto(): void;
   reset(): void;
@@ -33,19 +33,23 @@ export function usePlateScanner(onPlateRead: (registration: string) => void): Pl
   const scan = useMutation({
     async mutationFn(getPhoto: PhotoSource) {
       const photo = await getPhoto();
-      return photo && plateCandidates(await plateReader.readText(photo));
+      return (
+        photo && { source: photo.source, candidates: plateCandidates(await plateReader.readText(photo)) }
+      );
     },
-    onSuccess(candidates) {
-      if (!candidates?.[0]) return;
-      onPlateRead(candidates[0]);
+    onSuccess(result) {
+      if (!result?.candidates[0]) return;
+      onPlateRead(result.candidates[0]);
       updateSettings({ lastPlateReadAt: new Date().toISOString() }).catch(showError);
     },
   });
 
+  const hasNoPlate = scan.data?.candidates.length === 0;
+  const readingProblem = hasNoPlate ? 'no-plate' : undefined;
   return {
     isReading: scan.isPending,
-    hasFailed: scan.isError,
-    candidates: scan.data,
+    problem: scan.isError ? 'reader-failed' : readingProblem,
+    reading: hasNoPlate ? undefined : scan.data,
     scanPhoto: scan.mutate,
     choosePhoto: () => scan.mutate(pickLibraryPhoto),
     reset: scan.reset,

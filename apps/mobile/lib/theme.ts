@@ -1,4 +1,5 @@
 import type { Tone } from '@platetale/shared';
+import type { TextStyle } from 'react-native';
 
 export const colors = {
   page: '#040914',
@@ -28,6 +29,9 @@ export const fonts = {
   semibold: 'PlusJakartaSans_600SemiBold',
   bold: 'PlusJakartaSans_700Bold',
 } as const;
+
+/** The typeface's contextual alternates would redraw text such as "4x4" with a multiplication sign. */
+export const LITERAL_GLYPHS: TextStyle = { fontVariant: ['no-contextual', 'no-common-ligatures'] };
 
 export const typography = {
   figure: { fontFamily: fonts.light, fontSize: 40, lineHeight: 48 },

@@ -1,28 +1,41 @@
 import type { ChartAxis, Explanation } from '@platetale/shared';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { BarChartPropsType, LineChartPropsType } from 'react-native-gifted-charts';
 
-import { colors, spacing, typography } from '../../lib/theme';
+import { colors, fonts, spacing, typography } from '../../lib/theme';
 import { RowGroup } from '../Card';
 import { Text } from '../Text';
 import { ExplainedPanel } from './ExplainedPanel';
 
-export const PLOT_HEIGHT = 120;
-const AXIS_WIDTH = 36;
+const PLOT_HEIGHT = 120;
+const AXIS_WIDTH = 38;
 const X_LABEL_WIDTH = 44;
-const LABEL_HEIGHT = typography.caption.lineHeight;
+/** The plot, the library's padding above it and the row of x labels. */
+const CHART_HEIGHT = PLOT_HEIGHT + 40;
+/** Space at each end of the plot, so that the first and last marks and labels are not cut. */
+export const PLOT_INSET = 12;
 
-/** Turns off the library's own axes, whose labels drift from unevenly spaced points. */
-export const BARE_CHART_PROPS = {
-  height: PLOT_HEIGHT,
-  hideAxesAndRules: true,
-  disableScroll: true,
-  yAxisLabelWidth: 0,
-  yAxisThickness: 0,
-  xAxisThickness: 0,
-  yAxisExtraHeight: 0,
-  xAxisLabelsHeight: 0,
-} as const;
+export interface PlotLayout {
+  /** The width between positions 0 and 1. */
+  dataWidth: number;
+  chartProps: Pick<
+    BarChartPropsType & LineChartPropsType,
+    | 'width'
+    | 'height'
+    | 'maxValue'
+    | 'noOfSections'
+    | 'yAxisLabelTexts'
+    | 'yAxisLabelWidth'
+    | 'yAxisTextStyle'
+    | 'yAxisThickness'
+    | 'xAxisColor'
+    | 'rulesColor'
+    | 'rulesType'
+    | 'endSpacing'
+    | 'disableScroll'
+  >;
+}
 
 interface ChartFrameProps {
   title: string;
@@ -31,11 +44,37 @@ interface ChartFrameProps {
   /** What a screen reader says in place of the drawing. */
   description: string;
   axis: ChartAxis;
-  /** `position` runs from 0 to 1 across the plot. */
+  /** Drawn here because the library's own labels drift from unevenly spaced points. `position` is from 0 to 1. */
   xLabels: { text: string; position: number }[];
   footer: ReactNode;
   getExplanation(): Explanation;
-  renderPlot(width: number): ReactNode;
+  renderPlot(layout: PlotLayout): ReactNode;
+}
+
+function getPlotLayout(axis: ChartAxis, dataWidth: number, fontScale: number): PlotLayout {
+  return {
+    dataWidth,
+    chartProps: {
+      width: dataWidth + PLOT_INSET,
+      height: PLOT_HEIGHT,
+      maxValue: axis.maxValue,
+      noOfSections: axis.labels.length - 1,
+      yAxisLabelTexts: axis.labels,
+      yAxisLabelWidth: AXIS_WIDTH,
+      // Axis labels keep their size. The chart's sheet gives the same figures as scalable text.
+      yAxisTextStyle: {
+        color: colors.muted,
+        fontFamily: fonts.regular,
+        fontSize: typography.caption.fontSize / fontScale,
+      },
+      yAxisThickness: 0,
+      xAxisColor: colors.hairline,
+      rulesColor: colors.hairline,
+      rulesType: 'solid',
+      endSpacing: PLOT_INSET,
+      disableScroll: true,
+    },
+  };
 }
 
 export function ChartFrame({
@@ -48,8 +87,8 @@ export function ChartFrame({
   getExplanation,
   renderPlot,
 }: ChartFrameProps): ReactNode {
-  const [plotWidth, setPlotWidth] = useState(0);
-  const sectionHeight = PLOT_HEIGHT / (axis.labels.length - 1);
+  const { fontScale } = useWindowDimensions();
+  const [dataWidth, setDataWidth] = useState(0);
   return (
     <RowGroup>
       <ExplainedPanel
@@ -58,25 +97,12 @@ export function ChartFrame({
         accessory={legend && <Text variant="caption" color="muted" aria-hidden>{`- - ${legend}`}</Text>}
       >
         <View accessible role="img" aria-label={`${title}. ${description}`} style={styles.chart}>
-          {axis.labels.map((label, index) => (
-            <View key={label} style={[styles.gridLine, { top: PLOT_HEIGHT - index * sectionHeight }]}>
-              <Text
-                variant="caption"
-                color="muted"
-                align="right"
-                allowFontScaling={false}
-                style={styles.yLabel}
-              >
-                {label}
-              </Text>
-            </View>
-          ))}
+          {dataWidth > 0 && renderPlot(getPlotLayout(axis, dataWidth, fontScale))}
           {/* A hidden screen measures 0 wide, which must not discard the plot. */}
           <View
-            style={styles.plot}
-            onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width || plotWidth)}
+            style={styles.xAxis}
+            onLayout={(event) => setDataWidth(event.nativeEvent.layout.width || dataWidth)}
           >
-            {plotWidth > 0 && renderPlot(plotWidth)}
             {xLabels.map(({ text, position }) => (
               <Text
                 key={text}
@@ -98,27 +124,13 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  chart: {
-    height: PLOT_HEIGHT + LABEL_HEIGHT + spacing.sm,
-    marginLeft: AXIS_WIDTH,
-    marginRight: spacing.sm,
-    marginTop: spacing.sm,
-    pointerEvents: 'none',
-  },
-  plot: { height: PLOT_HEIGHT },
-  gridLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.hairline },
-  yLabel: {
+  chart: { height: CHART_HEIGHT, marginLeft: -spacing.xs, pointerEvents: 'none' },
+  xAxis: {
     position: 'absolute',
-    left: -AXIS_WIDTH - spacing.md,
-    top: -LABEL_HEIGHT / 2,
-    width: AXIS_WIDTH + spacing.xs,
-    height: LABEL_HEIGHT,
+    left: AXIS_WIDTH + PLOT_INSET,
+    right: PLOT_INSET,
+    bottom: 0,
+    height: typography.caption.lineHeight,
   },
-  xLabel: {
-    position: 'absolute',
-    top: PLOT_HEIGHT + spacing.sm,
-    width: X_LABEL_WIDTH,
-    height: LABEL_HEIGHT,
-    marginLeft: -X_LABEL_WIDTH / 2,
-  },
+  xLabel: { position: 'absolute', width: X_LABEL_WIDTH, marginLeft: -X_LABEL_WIDTH / 2 },
 });

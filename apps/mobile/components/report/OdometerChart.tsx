@@ -7,70 +7,54 @@ import {
   type ReportAnalysis,
 } from '@platetale/shared';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
-import { Line, Svg } from 'react-native-svg';
 
 import { colors } from '../../lib/theme';
 import { InlineNote } from '../InlineNote';
-import { BARE_CHART_PROPS, ChartFrame, PLOT_HEIGHT } from './ChartFrame';
+import { ChartFrame, PLOT_INSET, type PlotLayout } from './ChartFrame';
 
-/** Room at each end, so that the first and last dots are not cut in half. */
-const END_PADDING = 8;
-/** The space that the library leaves above a line chart's plot. */
-const LIBRARY_TOP_PADDING = 10;
 /** With more points than this, only flagged ones get a dot. */
 const MAX_DOT_COUNT = 40;
 
 function LinePlot({
-  chart: { points, axis },
-  width,
+  chart: { points },
+  layout: { dataWidth, chartProps },
 }: {
   chart: OdometerChartModel;
-  width: number;
+  layout: PlotLayout;
 }): ReactNode {
-  const toY = (value = 0): number => PLOT_HEIGHT * (1 - value / axis.maxValue);
   // A point's spacing is the gap after it, which makes the x axis true time.
   const data = points.map(({ value, position, flagTone }, index) => ({
     value,
-    spacing: ((points[index + 1]?.position ?? position) - position) * width,
+    spacing: ((points[index + 1]?.position ?? position) - position) * dataWidth,
     dataPointColor: colors[flagTone ?? 'accent'],
     dataPointRadius: flagTone ? 5 : 3,
     hideDataPoint: !flagTone && points.length > MAX_DOT_COUNT,
   }));
+  const expectedData = [points[0], points.at(-1)].flatMap((point, index) =>
+    point?.expectedValue === undefined
+      ? []
+      : { value: point.expectedValue, spacing: index === 0 ? dataWidth : 0 },
+  );
   const lineSegments = points.flatMap(({ flagTone }, index) =>
     flagTone === 'bad' && index > 0 ? { startIndex: index - 1, endIndex: index, color: colors.bad } : [],
   );
   return (
-    <>
-      {points[0]?.expectedValue !== undefined && (
-        <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
-          <Line
-            x1={0}
-            x2={width}
-            y1={toY(points[0].expectedValue)}
-            y2={toY(points.at(-1)?.expectedValue)}
-            stroke={colors.text}
-            strokeDasharray="4 4"
-          />
-        </Svg>
-      )}
-      <View style={styles.line}>
-        <LineChart
-          {...BARE_CHART_PROPS}
-          data={data}
-          lineSegments={lineSegments}
-          width={width + 2 * END_PADDING}
-          maxValue={axis.maxValue}
-          noOfSections={axis.labels.length - 1}
-          spacing={0}
-          initialSpacing={END_PADDING}
-          endSpacing={END_PADDING}
-          color={colors.accent}
-          thickness={2.5}
-        />
-      </View>
-    </>
+    <LineChart
+      {...chartProps}
+      spacing={0}
+      overflowBottom={PLOT_INSET}
+      initialSpacing={PLOT_INSET}
+      data={data}
+      color1={colors.accent}
+      thickness1={2.5}
+      lineSegments={lineSegments}
+      data2={expectedData}
+      color2={colors.text}
+      thickness2={1}
+      strokeDashArray2={[4, 4]}
+      hideDataPoints2
+    />
   );
 }
 
@@ -99,11 +83,7 @@ export function OdometerChart({
         )
       }
       getExplanation={() => explainOdometerReadings(mileage, options.unit)}
-      renderPlot={(width) => <LinePlot chart={chart} width={width} />}
+      renderPlot={(layout) => <LinePlot chart={chart} layout={layout} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  line: { position: 'absolute', left: -END_PADDING, right: -END_PADDING, top: -LIBRARY_TOP_PADDING },
-});

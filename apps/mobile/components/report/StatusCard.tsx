@@ -1,6 +1,6 @@
 import { formatInteger, type DueStatus } from '@platetale/shared';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getTint, spacing } from '../../lib/theme';
 import { Card } from '../Card';
@@ -22,12 +22,12 @@ function Headline({ status: { countdown, label, tone } }: { status: DueStatus })
   }
   const figure = formatInteger(countdown.daysLeft);
   return (
-    <Text variant="figure" color={tone}>
-      {figure}
-      <Text variant="bodyStrong" color={tone} style={styles.figureSuffix}>
-        {countdown.text.slice(figure.length)}
+    <View accessible style={styles.countdown}>
+      <Text variant="figure" color={tone}>{`${figure} `}</Text>
+      <Text variant="bodyStrong" color={tone}>
+        {countdown.text.slice(figure.length + 1)}
       </Text>
-    </Text>
+    </View>
   );
 }
 
@@ -45,7 +45,7 @@ export function StatusCard({ title, status }: { title: string; status: DueStatus
           {title}
         </Text>
         <Row gap="xs" style={styles.label}>
-          <Icon name={TONE_ICONS[tone]} color={tone} size={16} />
+          {tone !== 'neutral' && <Icon name={TONE_ICONS[tone]} color={tone} size={16} />}
           {countdown && (
             <Text variant="bodyStrong" color={tone}>
               {label}
@@ -68,6 +68,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.xs, padding: 14 },
   label: { flexShrink: 1 },
   textHeadline: { paddingVertical: spacing.md },
-  // On phones, a nested line height would replace the figure's and clip it.
-  figureSuffix: { lineHeight: undefined },
+  countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
 });

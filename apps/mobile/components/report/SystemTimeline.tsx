@@ -7,7 +7,7 @@ import { cardStyles, RowGroup } from '../Card';
 import { Column } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
-import { ResultBadge } from './TestRow';
+import { ResultBadge } from './ResultBadge';
 
 /** One system's defects, grouped by test, newest first. */
 export function SystemTimeline({

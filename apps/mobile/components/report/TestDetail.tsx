@@ -22,7 +22,7 @@ import { Column, Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 import { ValueRow } from '../ValueRow';
-import { ResultBadge } from './TestRow';
+import { ResultBadge } from './ResultBadge';
 
 const GROUP_STYLES: Record<DefectGroupName, { icon: IconName; tone: Tone }> = {
   Dangerous: { icon: 'alert-circle', tone: 'bad' },

@@ -4,72 +4,68 @@ import {
   explainMilesPerYear,
   formatList,
   type ReportAnalysis,
+  type Tone,
   type YearChart as YearChartModel,
 } from '@platetale/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { Line, Svg } from 'react-native-svg';
 
 import { colors, radii } from '../../lib/theme';
 import { InlineNote } from '../InlineNote';
 import { Text } from '../Text';
-import { BARE_CHART_PROPS, ChartFrame, PLOT_HEIGHT } from './ChartFrame';
+import { ChartFrame, PLOT_INSET, type PlotLayout } from './ChartFrame';
 
 const MAX_BAR_WIDTH = 32;
 const MAX_YEAR_LABELS = 8;
 const FLAG_SIZE = 18;
-/** The space that the library leaves above a bar chart's plot. */
-const LIBRARY_TOP_PADDING = 10;
+
+function Flag({ tone }: { tone: Tone }): ReactNode {
+  return (
+    <View style={[styles.flag, { backgroundColor: colors[tone] }]}>
+      <Text variant="captionStrong" color="ink" allowFontScaling={false}>
+        !
+      </Text>
+    </View>
+  );
+}
 
 function BarPlot({
-  chart: { bars, axis, averageValue },
-  width,
+  chart: { bars, averageValue },
+  layout: { dataWidth, chartProps },
 }: {
   chart: YearChartModel;
-  width: number;
+  layout: PlotLayout;
 }): ReactNode {
-  const slotWidth = width / bars.length;
+  const slotWidth = dataWidth / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.6);
-  const averageY = PLOT_HEIGHT * (1 - averageValue / axis.maxValue);
+  // The library applies initialSpacing twice to bars, so an empty bar makes the leading gap instead.
+  const spacer = { value: 0, barWidth: 1, spacing: PLOT_INSET + (slotWidth - barWidth) / 2 - 1 };
+  const data = bars.map(({ value = 0, flagTone }) => ({
+    value,
+    topLabelComponent: flagTone && (() => <Flag tone={flagTone} />),
+  }));
   return (
-    <>
-      <View style={styles.bars}>
-        <BarChart
-          {...BARE_CHART_PROPS}
-          data={bars.map(({ value = 0 }) => ({ value }))}
-          width={width}
-          maxValue={axis.maxValue}
-          noOfSections={axis.labels.length - 1}
-          barWidth={barWidth}
-          spacing={slotWidth - barWidth}
-          initialSpacing={(slotWidth - barWidth) / 2}
-          endSpacing={0}
-          barBorderRadius={3}
-          frontColor={colors.accent}
-          disablePress
-        />
-      </View>
-      <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
-        <Line x1={0} x2={width} y1={averageY} y2={averageY} stroke={colors.text} strokeDasharray="4 4" />
-      </Svg>
-      {bars.map(
-        ({ year, flagTone }, index) =>
-          flagTone && (
-            <View
-              key={year}
-              style={[
-                styles.flag,
-                { left: (index + 0.5) * slotWidth - FLAG_SIZE / 2, backgroundColor: colors[flagTone] },
-              ]}
-            >
-              <Text variant="captionStrong" color="ink" allowFontScaling={false} style={styles.flagText}>
-                !
-              </Text>
-            </View>
-          ),
-      )}
-    </>
+    <BarChart
+      {...chartProps}
+      data={[spacer, ...data]}
+      barWidth={barWidth}
+      spacing={slotWidth - barWidth}
+      initialSpacing={0}
+      barBorderRadius={3}
+      frontColor={colors.accent}
+      showReferenceLine1
+      referenceLine1Position={averageValue}
+      referenceLine1Config={{
+        color: colors.text,
+        thickness: 1,
+        dashWidth: 4,
+        dashGap: 4,
+        type: 'dashed',
+        width: dataWidth + 2 * PLOT_INSET,
+      }}
+      disablePress
+    />
   );
 }
 
@@ -97,22 +93,18 @@ export function YearChart({ analysis: { mileage, options } }: { analysis: Report
         )
       }
       getExplanation={() => explanation}
-      renderPlot={(width) => <BarPlot chart={chart} width={width} />}
+      renderPlot={(layout) => <BarPlot chart={chart} layout={layout} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  bars: { position: 'absolute', left: 0, right: 0, top: -LIBRARY_TOP_PADDING },
   flag: {
     position: 'absolute',
     bottom: 3,
     width: FLAG_SIZE,
     height: FLAG_SIZE,
     alignItems: 'center',
-    borderColor: colors.card,
-    borderWidth: 1,
     borderRadius: radii.round,
   },
-  flagText: { lineHeight: FLAG_SIZE - 2 },
 });

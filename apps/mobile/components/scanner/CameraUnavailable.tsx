@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { useApp } from '../../hooks/useApp';
-import type { PlateForm } from '../../hooks/usePlateForm';
-import type { PlateScanner } from '../../hooks/usePlateScanner';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../Button';
 import { MessageState } from '../MessageState';
 import { PlateInput } from '../PlateInput';
 import { Screen, ScrollContent } from '../Screen';
 import { Text } from '../Text';
+import type { ScanFlow } from './ReadingReview';
 import { ChoosePhotoButton, ScanProblemBanner } from './ScannerControls';
 
 const MESSAGES = {
@@ -23,11 +22,8 @@ const MESSAGES = {
   },
 };
 
-interface CameraUnavailableProps {
+interface CameraUnavailableProps extends ScanFlow {
   reason: keyof typeof MESSAGES;
-  scanner: PlateScanner;
-  form: PlateForm;
-  onSubmit(): void;
 }
 
 export function CameraUnavailable({ reason, scanner, form, onSubmit }: CameraUnavailableProps): ReactNode {

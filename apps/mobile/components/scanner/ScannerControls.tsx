@@ -18,10 +18,10 @@ export function ChoosePhotoButton({ scanner }: { scanner: PlateScanner }): React
 }
 
 export function ScanProblemBanner({ scanner }: { scanner: PlateScanner }): ReactNode {
-  if (!scanner.hasFailed && scanner.candidates?.length !== 0) return null;
+  if (!scanner.problem) return null;
   return (
     <Banner tone="caution" icon="warning-outline" action={{ label: 'Type it', onPress: goBack }}>
-      {scanner.hasFailed
+      {scanner.problem === 'reader-failed'
         ? 'The plate reader failed. Try again, or choose another photo.'
         : 'No plate could be read. Move closer, avoid glare and scan again.'}
     </Banner>

@@ -114,7 +114,9 @@ function renderMileage({ history, mileage, vehicle, options, similarCars }: Repo
   ];
   const notes = [
     ...caveats.map(({ text, tone }) => html`<p class="${tone}">${text}</p>`),
-    ...similarCars.map(({ sentence }) => html`<p>${sentence}</p>`),
+    ...similarCars.map(
+      ({ sentence, reference }) => html`<p>${sentence} ${reference.label}: ${reference.text}.</p>`,
+    ),
   ];
   return html`${[facts, ...notes]}
     <div class="columns">${charts}</div>`;

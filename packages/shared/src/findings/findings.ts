@@ -47,16 +47,17 @@ const RULES = [
   findRecentLogbook,
 ];
 
+/** Most vehicles have advisories at their last test, so those come after every other caution. */
+function getRank({ kind, severity }: FindingDraft): number {
+  return SEVERITY_RANKS[severity] + (kind === 'latest-advisories' && severity === 'caution' ? 0.5 : 0);
+}
+
 /** Returns the findings by severity, and within one severity the most recent first. */
 export function collectFindings(inputs: FindingInputs): Finding[] {
   const { today } = inputs.options;
   const context = { ...inputs, recentFromDate: addToDate(today, -RECENT_YEARS, 'year') };
   return RULES.flatMap((applyRule) => applyRule(context))
-    .sort(
-      (a, b) =>
-        SEVERITY_RANKS[a.severity] - SEVERITY_RANKS[b.severity] ||
-        Date.parse(b.date ?? today) - Date.parse(a.date ?? today),
-    )
+    .sort((a, b) => getRank(a) - getRank(b) || Date.parse(b.date ?? today) - Date.parse(a.date ?? today))
     .map((draft, index) => {
       const linkedIds = new Set(draft.testIds);
       const testIds = inputs.history.tests.map((test) => test.id).filter((id) => linkedIds.has(id));

@@ -22,10 +22,8 @@ function describeMissingEvidence(history: TestHistory): Omit<HistoryVerdict, 'ki
     return { title: 'Unavailable', detail: 'We cannot tell, because the MOT history could not be fetched.' };
   }
   if (!history.latestTest) {
-    return {
-      title: 'No history to judge',
-      detail: 'We cannot tell, because it has no dated MOT test on record.',
-    };
+    const reason = history.tests.length > 0 ? 'its tests have no dates' : 'it has no MOT tests on record';
+    return { title: 'No history to judge', detail: `We cannot tell, because ${reason}.` };
   }
   const unpublishedCount = history.tests.filter((test) => !test.defectsPublished).length;
   if (unpublishedCount === 0) return undefined;

@@ -26,6 +26,8 @@ export interface Discrepancy {
   neighbour: Reading;
   /** Readings that charts and averages leave out. */
   excludedReadings: Reading[];
+  /** True for a drop that no later reading confirms or corrects yet. */
+  isUnconfirmed?: boolean;
 }
 
 export interface MileageRecord {
@@ -98,7 +100,10 @@ function findLastingSteps(timeline: Timeline): Discrepancy[] {
     const usualRate = getUsualRate(timeline, index);
     if (reading.miles < previous.miles) {
       const cause = isRollover(timeline, previous, reading, usualRate) ? 'rollover' : 'lasting-drop';
-      return createStepDiscrepancy(cause, previous, reading);
+      return {
+        ...createStepDiscrepancy(cause, previous, reading),
+        isUnconfirmed: index === timeline.groups.length - 1,
+      };
     }
     return isImpossibleRise(previous, reading, usualRate)
       ? createStepDiscrepancy('lasting-jump', previous, reading)

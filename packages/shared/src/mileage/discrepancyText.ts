@@ -6,7 +6,10 @@ import type { Discrepancy } from './discrepancies';
 export const DISCREPANCY_TITLE = 'Possible mileage discrepancy';
 
 /** Describes what the record shows and the likely cause, without accusing anyone. */
-export function describeDiscrepancy({ cause, reading, neighbour }: Discrepancy, unit: DistanceUnit): string {
+export function describeDiscrepancy(
+  { cause, reading, neighbour, isUnconfirmed }: Discrepancy,
+  unit: DistanceUnit,
+): string {
   const month = formatDate(reading.date, 'monthYear');
   const change = formatDistance(Math.abs(reading.miles - neighbour.miles), unit);
   switch (cause) {
@@ -21,6 +24,8 @@ export function describeDiscrepancy({ cause, reading, neighbour }: Discrepancy, 
     case 'lasting-jump':
       return `Rose by ${change} in ${month}, too fast to have been driven, as after an odometer change.`;
     case 'lasting-drop':
-      return `Fell by ${change} in ${month}, and no recording error explains it.`;
+      return isUnconfirmed
+        ? `Fell by ${change} in ${month}, with no later reading yet to explain it.`
+        : `Fell by ${change} in ${month} and carried on from the lower figure.`;
   }
 }

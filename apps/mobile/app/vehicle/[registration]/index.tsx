@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { RegistrationRoute } from '../../../components/RegistrationRoute';
 import { LookupFallback } from '../../../components/report/LookupFallback';
-import { ReportList } from '../../../components/report/ReportList';
+import { ReportContent } from '../../../components/report/ReportContent';
 import { ShareButton } from '../../../components/report/ShareButton';
 import { Screen } from '../../../components/Screen';
 import { useRecordSearch } from '../../../hooks/useHistory';
@@ -33,7 +33,7 @@ function VehicleReport({ registration }: { registration: string }): ReactNode {
       }
     >
       {analysis ? (
-        <ReportList analysis={analysis} state={state} />
+        <ReportContent analysis={analysis} state={state} />
       ) : (
         <LookupFallback registration={registration} state={state} />
       )}
