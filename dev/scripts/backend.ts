@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { buildApp, type AppOptions } from '@platetale/api/app';
+import { buildApp } from '@platetale/api/app';
 import { loadConfig } from '@platetale/api/config';
 import type { FastifyInstance } from 'fastify';
 
@@ -14,13 +14,9 @@ const STALL_DURATION_MS = 20_000;
 export async function buildDevBackend(
   settings: Record<string, string>,
   standInOptions: StandInOptions,
-  appOptions?: AppOptions,
 ): Promise<FastifyInstance> {
   const standIn = await startProviderStandIn(standInOptions);
-  const app = await buildApp(
-    loadConfig({ ...buildStandInSettings(standIn.origin), ...settings }),
-    appOptions,
-  );
+  const app = await buildApp(loadConfig({ ...buildStandInSettings(standIn.origin), ...settings }));
   app.addHook('onClose', () => standIn.close());
   app.addHook('onRequest', async (request) => {
     if (request.url.endsWith(`/${TIMEOUT_REGISTRATION}`))
