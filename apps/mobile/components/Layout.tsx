@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../lib/theme';
+import { columnGapStyles, gapStyles } from '../lib/tokenStyles';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof spacing;
@@ -15,12 +16,12 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap, fill, style, ...props }: ColumnProps): ReactNode {
-  return <View style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} {...props} />;
+  return <View style={[gap && gapStyles[gap], fill && styles.fill, style]} {...props} />;
 }
 
 export function Row({ gap = 'sm', fill, spread, wrap, style, ...props }: RowProps): ReactNode {
   const variants = [fill && styles.fill, spread && styles.spread, wrap && styles.wrap];
-  return <View style={[styles.row, { columnGap: spacing[gap] }, variants, style]} {...props} />;
+  return <View style={[styles.row, columnGapStyles[gap], variants, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

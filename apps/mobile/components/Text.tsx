@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, LITERAL_GLYPHS, typography, type ColorName } from '../lib/theme';
+import { LITERAL_GLYPHS, typography, type ColorName } from '../lib/theme';
+import { textColorStyles } from '../lib/tokenStyles';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -13,10 +14,15 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[styles.base, styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles.base, styles[variant], textColorStyles[color], align && styles[align], style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...typography, base: { ...LITERAL_GLYPHS, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  ...typography,
+  base: { ...LITERAL_GLYPHS, flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

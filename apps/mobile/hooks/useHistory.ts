@@ -10,8 +10,11 @@ import { useEffect } from 'react';
 
 import { playLightHaptic } from '../lib/haptics';
 import { useApp } from './useApp';
+import { usePrefetchReport } from './useSavedReport';
 import { useStoredValue } from './useStoredValue';
 import { useToast } from './useToast';
+
+const PREFETCH_COUNT = 5;
 
 export function useHistory(): UseQueryResult<SearchEntry[]> {
   return useStoredValue(useApp().storage.history);
@@ -19,6 +22,17 @@ export function useHistory(): UseQueryResult<SearchEntry[]> {
 
 export function useVehicleNote(registration: string): VehicleNote | undefined {
   return useHistory().data?.find((entry) => entry.registration === registration)?.note;
+}
+
+/** Prepares the reports of the newest `entries`, each in its own task so that the list stays responsive. */
+export function usePrefetchNewestReports(entries: SearchEntry[] | undefined): void {
+  const prefetchReport = usePrefetchReport();
+  useEffect(() => {
+    const timers = entries
+      ?.slice(0, PREFETCH_COUNT)
+      .map(({ registration }) => setTimeout(prefetchReport, 0, registration));
+    return () => timers?.forEach(clearTimeout);
+  }, [entries, prefetchReport]);
 }
 
 /** Adds `vehicle` to History once it is defined. */

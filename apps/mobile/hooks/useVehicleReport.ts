@@ -1,11 +1,13 @@
-import { analyseReport, isReportFresh, type ReportAnalysis, type SavedReport } from '@platetale/shared';
+import { isReportFresh, type ReportAnalysis, type SavedReport } from '@platetale/shared';
 import { useQuery } from '@tanstack/react-query';
-import { useId, useMemo, useState } from 'react';
+import { useId, useState } from 'react';
 
 import { getLookupErrorKind, type LookupErrorKind } from '../lib/api/vehicleSource';
+import { getAnalysis } from '../lib/reports/analysisCache';
 import { useAnalysisOptions } from './useAnalysisOptions';
 import { useApp } from './useApp';
 import { useIsOnline } from './useDeviceState';
+import { useHasPainted } from './useHasPainted';
 import { usePublishRefresh, useSavedReports } from './useSavedReport';
 
 const RATE_LIMIT_RETRY_MS = 2000;
@@ -40,6 +42,7 @@ export function useVehicleReport(registration: string, refreshPolicy: RefreshPol
   const isOnline = useIsOnline();
   const options = useAnalysisOptions();
   const [saved] = useSavedReports([registration]);
+  const isSavedReportPainted = useHasPainted(Boolean(saved));
   const screenId = useId();
   const [openedAtMs] = useState(Date.now);
   const [refreshCount, setRefreshCount] = useState(0);
@@ -56,7 +59,7 @@ export function useVehicleReport(registration: string, refreshPolicy: RefreshPol
       publishRefresh(result);
       return result.saved.checkedAt;
     },
-    enabled: saved === null || (saved !== undefined && isDueForRefresh(saved)),
+    enabled: saved === null || (saved !== undefined && isSavedReportPainted && isDueForRefresh(saved)),
     // In this mode React Query holds the request while offline and sends it on reconnection.
     networkMode: 'online',
     gcTime: 0,
@@ -64,14 +67,13 @@ export function useVehicleReport(registration: string, refreshPolicy: RefreshPol
     retryDelay: getRetryDelay,
   });
 
-  const analysis = useMemo(() => (saved ? analyseReport(saved, options) : undefined), [saved, options]);
   const isOffline =
     saved !== undefined && (!isOnline || getLookupErrorKind(lookup.failureReason) === 'offline');
   const lookupErrorKind = lookup.error ? getLookupErrorKind(lookup.error) : undefined;
   const isFetching = lookup.isFetching && !isOffline;
   return {
     saved: saved ?? undefined,
-    analysis,
+    analysis: saved ? getAnalysis(saved, options) : undefined,
     errorKind: isOffline ? 'offline' : lookupErrorKind,
     isFetching,
     isRefreshingOnRequest: isFetching && refreshCount > 0,

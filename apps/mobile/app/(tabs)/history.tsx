@@ -9,7 +9,7 @@ import { HistoryRow } from '../../components/history/HistoryRow';
 import type { Message } from '../../components/MessageState';
 import { StoredListFallback } from '../../components/StoredListFallback';
 import { useToday } from '../../hooks/useDeviceState';
-import { useHistory } from '../../hooks/useHistory';
+import { useHistory, usePrefetchNewestReports } from '../../hooks/useHistory';
 
 const EMPTY_MESSAGE: Message = {
   icon: 'time-outline',
@@ -22,6 +22,7 @@ export default function HistoryScreen(): ReactNode {
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
   const entries = history.data ?? [];
+  usePrefetchNewestReports(history.data);
 
   if (isPicking) return <ComparePicker entries={entries} onClose={() => setIsPicking(false)} />;
   return (

@@ -1,5 +1,4 @@
 import {
-  analyseReport,
   buildComparison,
   formatDate,
   formatRegistration,
@@ -17,6 +16,7 @@ import { useAnalysisOptions } from '../../hooks/useAnalysisOptions';
 import { useCurrentMinute } from '../../hooks/useDeviceState';
 import { useHistory } from '../../hooks/useHistory';
 import { useSavedReports } from '../../hooks/useSavedReport';
+import { getAnalysis } from '../../lib/reports/analysisCache';
 import { getReportPath } from '../../lib/routes';
 import { spacing } from '../../lib/theme';
 import { RowGroup } from '../Card';
@@ -107,7 +107,7 @@ export function ComparisonTable({ registrations }: { registrations: string[] }):
   const vehicles = registrations.map((registration, index) => {
     const saved = savedReports[index];
     const entry = entries?.find((candidate) => candidate.registration === registration);
-    return { ...entry, registration, analysis: saved ? analyseReport(saved, options) : undefined };
+    return { ...entry, registration, analysis: saved ? getAnalysis(saved, options) : undefined };
   });
   return (
     <ScrollView

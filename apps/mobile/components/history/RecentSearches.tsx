@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useHistory } from '../../hooks/useHistory';
+import { usePrefetchReport } from '../../hooks/useSavedReport';
 import { getReportPath } from '../../lib/routes';
 import { spacing } from '../../lib/theme';
 import { cardStyles } from '../Card';
@@ -16,6 +17,7 @@ const RECENT_COUNT = 5;
 
 export function RecentSearches(): ReactNode {
   const { data: entries = [], isPending } = useHistory();
+  const prefetchReport = usePrefetchReport();
   if (isPending) return null;
   if (entries.length === 0) {
     return (
@@ -38,6 +40,7 @@ export function RecentSearches(): ReactNode {
         {entries.slice(0, RECENT_COUNT).map(({ registration, label }) => (
           <Touchable
             key={registration}
+            onPressIn={() => prefetchReport(registration)}
             onPress={() => router.navigate(getReportPath(registration))}
             style={[cardStyles.surface, styles.card]}
           >

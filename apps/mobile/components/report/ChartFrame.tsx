@@ -9,12 +9,15 @@ import { Text } from '../Text';
 import { ExplainedPanel } from './ExplainedPanel';
 
 const PLOT_HEIGHT = 120;
-const AXIS_WIDTH = 38;
+const AXIS_WIDTH = 36;
 const X_LABEL_WIDTH = 44;
 /** The plot, the library's padding above it and the row of x labels. */
 const CHART_HEIGHT = PLOT_HEIGHT + 40;
 /** Space at each end of the plot, so that the first and last marks and labels are not cut. */
 export const PLOT_INSET = 12;
+
+/** The screen's and the card's padding and border, the axis and the insets. */
+const WIDTH_OUTSIDE_DATA = 4 * spacing.lg + 2 + AXIS_WIDTH + 2 * PLOT_INSET;
 
 export interface PlotLayout {
   /** The width between positions 0 and 1. */
@@ -87,8 +90,9 @@ export function ChartFrame({
   getExplanation,
   renderPlot,
 }: ChartFrameProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const [dataWidth, setDataWidth] = useState(0);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  // Starting from the expected width draws the chart in one pass. The measured width then corrects it if need be.
+  const [dataWidth, setDataWidth] = useState(windowWidth - WIDTH_OUTSIDE_DATA);
   return (
     <RowGroup>
       <ExplainedPanel
@@ -97,7 +101,7 @@ export function ChartFrame({
         accessory={legend && <Text variant="caption" color="muted" aria-hidden>{`- - ${legend}`}</Text>}
       >
         <View accessible role="img" aria-label={`${title}. ${description}`} style={styles.chart}>
-          {dataWidth > 0 && renderPlot(getPlotLayout(axis, dataWidth, fontScale))}
+          {renderPlot(getPlotLayout(axis, dataWidth, fontScale))}
           {/* A hidden screen measures 0 wide, which must not discard the plot. */}
           <View
             style={styles.xAxis}
@@ -124,7 +128,7 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, marginLeft: -spacing.xs, pointerEvents: 'none' },
+  chart: { height: CHART_HEIGHT, pointerEvents: 'none' },
   xAxis: {
     position: 'absolute',
     left: AXIS_WIDTH + PLOT_INSET,

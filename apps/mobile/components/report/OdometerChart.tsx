@@ -13,9 +13,6 @@ import { colors } from '../../lib/theme';
 import { InlineNote } from '../InlineNote';
 import { ChartFrame, PLOT_INSET, type PlotLayout } from './ChartFrame';
 
-/** With more points than this, only flagged ones get a dot. */
-const MAX_DOT_COUNT = 40;
-
 function LinePlot({
   chart: { points },
   layout: { dataWidth, chartProps },
@@ -29,7 +26,6 @@ function LinePlot({
     spacing: ((points[index + 1]?.position ?? position) - position) * dataWidth,
     dataPointColor: colors[flagTone ?? 'accent'],
     dataPointRadius: flagTone ? 5 : 3,
-    hideDataPoint: !flagTone && points.length > MAX_DOT_COUNT,
   }));
   const expectedData = [points[0], points.at(-1)].flatMap((point, index) =>
     point?.expectedValue === undefined

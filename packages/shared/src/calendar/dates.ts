@@ -6,10 +6,13 @@ dayjs.extend(utc);
 /** A calendar date, `YYYY-MM-DD`. Such strings compare in date order. */
 export type IsoDate = string;
 
-export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 export const DAYS_PER_YEAR = 365.25;
 export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
+
+export function toUtcDate(epochMs: number): IsoDate {
+  return new Date(epochMs).toISOString().slice(0, 10);
+}
 
 /** Returns `end - start` in whole days. */
 export function countDaysBetween(start: IsoDate, end: IsoDate): number {
@@ -18,7 +21,7 @@ export function countDaysBetween(start: IsoDate, end: IsoDate): number {
 
 /** Adds calendar units. A day that the target month lacks becomes that month's last day. */
 export function addToDate(date: IsoDate, amount: number, unit: 'day' | 'month' | 'year'): IsoDate {
-  return dayjs.utc(date).add(amount, unit).format(ISO_DATE_FORMAT);
+  return toUtcDate(dayjs.utc(date).add(amount, unit).valueOf());
 }
 
 export function getYear(date: IsoDate): number {

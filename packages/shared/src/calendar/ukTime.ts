@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';
 
-import { countDaysBetween, formatDate, ISO_DATE_FORMAT, MS_PER_HOUR, type IsoDate } from './dates';
+import { countDaysBetween, formatDate, MS_PER_HOUR, toUtcDate, type IsoDate } from './dates';
 
 dayjs.extend(timezone);
 
@@ -18,7 +18,7 @@ function getUkOffsetMs(epochMs: number): number {
 export function toUkDate(epochMs: number): IsoDate {
   // The offset lookup is slow on phones, and the offset changes the date only in the last UTC hour of a day.
   const offsetMs = new Date(epochMs).getUTCHours() === 23 ? getUkOffsetMs(epochMs) : 0;
-  return dayjs.utc(epochMs + offsetMs).format(ISO_DATE_FORMAT);
+  return toUtcDate(epochMs + offsetMs);
 }
 
 /** Returns the UK wall-clock time, `HH:mm`. */

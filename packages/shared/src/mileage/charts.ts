@@ -6,6 +6,8 @@ import type { MileageAnalysis } from './mileageAnalysis';
 
 const MAX_AXIS_SECTIONS = 4;
 const MAX_YEAR_LABELS = 5;
+/** About one slice for each dot's width on a phone. */
+const TIME_SLICE_COUNT = 40;
 
 export interface ChartAxis {
   maxValue: number;
@@ -71,6 +73,17 @@ function interpolateValue(points: OdometerPoint[], position: number): number {
   return before.value + fraction * (after.value - before.value);
 }
 
+/** Keeps the first point, the last in each slice of the axis, and each flagged point with the one before it. */
+function downsamplePoints(points: OdometerPoint[]): OdometerPoint[] {
+  const getSliceIndex = ({ position }: OdometerPoint): number => Math.round(position * TIME_SLICE_COUNT);
+  return points.filter((point, index) => {
+    const next = points[index + 1];
+    return (
+      index === 0 || !next || point.flagTone || next.flagTone || getSliceIndex(point) !== getSliceIndex(next)
+    );
+  });
+}
+
 /** Labels the anniversaries of `startDate`, so that annual tests sit above their own year. */
 function listYearLabels(startDate: IsoDate, dayCount: number): OdometerChart['yearLabels'] {
   const wholeYearCount = Math.floor((dayCount + 31) / DAYS_PER_YEAR);
@@ -115,7 +128,7 @@ export function buildOdometerChart(
   );
   return {
     axis: buildAxis(points.flatMap((point) => [point.value, point.expectedValue ?? 0])),
-    points,
+    points: downsamplePoints(points),
     yearLabels: listYearLabels(startDate, dayCount),
   };
 }

@@ -120,6 +120,9 @@ export function findOutlier(timeline: Timeline, index: number, step: 'fall' | 'r
   if (!earlierGroup || !laterGroup) return undefined;
   const isFall = laterGroup.first.miles < earlierGroup.last.miles;
   if (isFall !== (step === 'fall')) return undefined;
+  const isOrdinaryRise =
+    !isFall && getAnnualRate(earlierGroup.last, laterGroup.first) <= SUSPECT_FINAL_RISE.minAnnualRate;
+  if (isOrdinaryRise) return undefined;
 
   const earlier = buildSuspect(timeline, index - 1, earlierGroup);
   const later = buildSuspect(timeline, index, laterGroup);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const VALID_REGISTRATION = /^(?=.*[A-Z])[A-Z0-9]{2,8}$/;
+const VALID_REGISTRATION = /^(?!\d+$)[A-Z0-9]{2,8}$/;
 
 /** Each capture group is printed with a space before the next. */
 const DISPLAY_GROUPS = [
@@ -17,6 +17,7 @@ const DISPLAY_GROUPS = [
  * validation rejects it instead of looking up a different plate.
  */
 export function normaliseRegistration(input: string): string {
+  if (VALID_REGISTRATION.test(input)) return input;
   return input
     .replace(/[^\p{L}\p{Nd}\u0300-\u036f]/gu, '')
     .normalize('NFKC')
