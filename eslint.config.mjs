@@ -3,7 +3,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
-const TEST_FILES = ['**/test/**', 'dev/native-tests/**', 'e2e/**'];
+const TEST_FILES = ['**/test/**', 'e2e/**'];
 
 /** Forbids each directory in `layers` (outermost first) from importing the ones before it. */
 function restrictLayers(root, layers) {

@@ -1,4 +1,4 @@
-import { addToDate, normaliseReport } from '../src';
+import { addToDate, analyseReport, applyRefresh, normaliseReport } from '../src';
 
 export const TODAY = '2027-01-08';
 
@@ -40,4 +40,19 @@ export function buildVehicle(overrides = {}) {
 
 export function buildReport({ vehicle = {}, tests = [], ...overrides } = {}) {
   return normaliseReport({ vehicle: buildVehicle(vehicle), tests, ...overrides });
+}
+
+export const NOW_MS = Date.parse(`${TODAY}T12:00:00Z`);
+export const OPTIONS = { today: TODAY, baselineAnnualMiles: 7400, unit: 'mi' };
+
+/** Builds one pass each June, ending in 2026. An entry is a reading, or `[reading, overrides]`. */
+export function buildAnnualTests(entries) {
+  return entries.map((entry, index) => {
+    const [odometerValue, overrides] = [entry].flat();
+    return buildPass(`${2027 - entries.length + index}-06-10`, odometerValue, overrides);
+  });
+}
+
+export function buildAnalysis(reportParts, options = {}) {
+  return analyseReport(applyRefresh(undefined, buildReport(reportParts), NOW_MS), { ...OPTIONS, ...options });
 }

@@ -1,7 +1,7 @@
-import type { IsoDate } from '../calendar';
+import { addToDate, type IsoDate } from '../calendar';
 import type { Explanation, ExternalLink, LabelledValue, Tone, Vehicle } from '../model';
 import { getVehicleClass } from '../national';
-import { getAgeYears, isZeroEmission } from '../vehicle';
+import { getAgeStartDate, isZeroEmission } from '../vehicle';
 import { checkCompliance, parseEuroLevel, type Compliance, type ZoneVehicleClass } from './emissionStandard';
 import { getRegistrationPeriod } from './registrationPeriod';
 import { qualifiesAsHistoric } from './yearlyTax';
@@ -37,7 +37,8 @@ const OTHER_ZONES: Zone[] = [
     name: 'Aberdeen, Dundee, Edinburgh, Glasgow',
     restrictedClasses: ['car', 'van'],
     penalty: 'Banned',
-    mayExempt: (vehicle, today) => (getAgeYears(vehicle, today) ?? 0) >= SCOTTISH_HISTORIC_AGE_YEARS,
+    mayExempt: (vehicle, today) =>
+      (getAgeStartDate(vehicle) ?? today) <= addToDate(today, -SCOTTISH_HISTORIC_AGE_YEARS, 'year'),
   },
 ];
 

@@ -51,11 +51,12 @@ const matchComponent = createComponentMatcher(COMPONENTS);
 const matchFallbackComponent = createComponentMatcher(FALLBACK_COMPONENTS);
 
 function findComponent(text: string, isCorrosion: boolean): Pick<Component, 'system' | 'name'> | undefined {
-  // The standard wording names the part that is mounted there first, but the fault is in the structure.
-  if (text.includes('prescribed area') || (isCorrosion && LOAD_BEARING_AREA.test(text))) {
+  const component = matchComponent(text) ?? matchFallbackComponent(text);
+  // The standard wording names the mounted part first, but a pipe or an exhaust only passes the structure.
+  const passesStructure = component?.system === 'exhaust' || /\b(?:pipe|hose|cable|line)/.test(text);
+  if (text.includes('prescribed area') || (isCorrosion && !passesStructure && LOAD_BEARING_AREA.test(text))) {
     return { system: 'structure', name: /sub ?frame/.test(text) ? 'sub-frame' : 'mounting area' };
   }
-  const component = matchComponent(text) ?? matchFallbackComponent(text);
   if (component) return component;
   return isCorrosion && UNSPECIFIC_BODY.test(text)
     ? { system: 'structure', name: 'body structure' }

@@ -9,6 +9,7 @@ import {
   type DefectFinding,
   type FindingContext,
 } from './context';
+import { isUnresolvedItem } from './unresolvedFailure';
 
 /** Failures of one system further apart than this are separate repairs, not a pattern. */
 const MAX_REPEAT_INTERVAL_YEARS = 5;
@@ -60,7 +61,9 @@ export function findRepeatedFailures(
   unreportedItems: LoggedDefect[],
   context: FindingContext,
 ): DefectFinding[] {
-  const failures = selectRelevantItems(unreportedItems, context).filter(
+  // An unresolved failure has its own finding, but leaving it out here would understate the count.
+  const unresolvedItems = context.defectLog.at(-1)?.filter((item) => isUnresolvedItem(item, context)) ?? [];
+  const failures = selectRelevantItems([...unreportedItems, ...unresolvedItems], context).filter(
     (item) => item.causedFailure && item.system !== 'other',
   );
   return [...new Set(failures.map((item) => item.system))].flatMap((system): DefectFinding[] => {

@@ -48,7 +48,9 @@ export function getUsualRate(timeline: Timeline, index: number): number {
       if (countDaysBetween(start.date, end.date) < MIN_INTERVAL_DAYS) continue;
       const weight = 0.5 ** (offset - 1);
       weightSum += weight;
-      logSum += weight * Math.log(Math.max(MIN_ANNUAL_RATE, getAnnualRate(start, end)));
+      // The cap stops a second wrong reading nearby from dominating the mean.
+      const rate = Math.min(getAnnualRate(start, end), IMPOSSIBLE_RISE.minAnnualRate);
+      logSum += weight * Math.log(Math.max(MIN_ANNUAL_RATE, rate));
     }
   }
   return Math.exp(logSum / weightSum);

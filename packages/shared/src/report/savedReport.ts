@@ -94,8 +94,8 @@ export function applyRefresh(
       motAvailable: fetched.motAvailable && !keepsMot,
       taxAvailable: fetched.taxAvailable && !keepsTax,
       providers: {
-        mot: { ...savedResults.mot, ...results.mot },
-        tax: { ...savedResults.tax, ...results.tax },
+        mot: { ...(keepsMot ? savedResults : results).mot, outcome: results.mot.outcome },
+        tax: { ...(keepsTax ? savedResults : results).tax, outcome: results.tax.outcome },
       },
     },
     checkedAt,
