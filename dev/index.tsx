@@ -5,7 +5,6 @@ import type { Services } from '@platetale/mobile/lib/services';
 import { Root } from '@platetale/mobile/root';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
-import { Dimensions } from 'react-native';
 
 import { SamplePanel } from './SamplePanel';
 import { BrowserDateTimeField } from './stand-ins/BrowserDateTimeField';
@@ -26,17 +25,12 @@ const services: Services = {
   openSystemSettings: async () => window.alert("On a phone, this opens the system's settings for PlateTale."),
 };
 
-/** A browser always reports a font scale of 1. This sets what layouts read until the window is resized. */
-function setFontScale(fontScale: number): void {
-  Dimensions.get('window').fontScale = fontScale;
-}
-
 function handleDenyNotifications(isDenied: boolean): void {
   reminderScheduler.isPermissionGranted = !isDenied;
 }
 
 // Browser tests, and developers in the console, control the stand-ins through this global.
-Object.assign(window, { standIns: { reminderScheduler, plateReader, setFontScale } });
+Object.assign(window, { standIns: { reminderScheduler, plateReader } });
 
 registerRootComponent(() => (
   <>

@@ -21,7 +21,8 @@ export default function ScanScreen(): ReactNode {
 
   if (scanner.reading?.source === 'library') return <ChosenPhotoReview {...flow} />;
   if (cameraAccess === 'denied') return <CameraUnavailable reason="denied" {...flow} />;
-  if (hasCameraFailed) return <CameraUnavailable reason="missing" {...flow} />;
+  if (cameraAccess === 'unavailable' || hasCameraFailed)
+    return <CameraUnavailable reason="missing" {...flow} />;
   return (
     <CameraCapture
       isAccessGranted={cameraAccess === 'granted'}

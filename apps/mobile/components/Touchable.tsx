@@ -24,7 +24,12 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

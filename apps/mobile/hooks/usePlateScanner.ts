@@ -7,6 +7,8 @@ import { useApp } from './useApp';
 import { useUpdateSettings } from './useSettings';
 import { useToast } from './useToast';
 
+const CAMERA_RETRY = { maxCount: 10, delayMs: 200 };
+
 /** Resolves to `undefined` when the user cancels. */
 type PhotoSource = () => Promise<PlatePhoto | undefined>;
 
@@ -25,6 +27,11 @@ const pickLibraryPhoto: PhotoSource = async () => {
   return assets?.[0] && { uri: assets[0].uri, source: 'library' };
 };
 
+/** A camera can report that it is ready just before its first frame arrives. */
+function isCameraNotReady(error: Error): boolean {
+  return 'code' in error && String(error.code).endsWith('NOT_READY');
+}
+
 export function usePlateScanner(onPlateRead: (registration: string) => void): PlateScanner {
   const { plateReader } = useApp();
   const updateSettings = useUpdateSettings();
@@ -37,6 +44,8 @@ export function usePlateScanner(onPlateRead: (registration: string) => void): Pl
         photo && { source: photo.source, candidates: plateCandidates(await plateReader.readText(photo)) }
       );
     },
+    retry: (failureCount, error) => failureCount < CAMERA_RETRY.maxCount && isCameraNotReady(error),
+    retryDelay: CAMERA_RETRY.delayMs,
     onSuccess(result) {
       if (!result?.candidates[0]) return;
       onPlateRead(result.candidates[0]);

@@ -9,13 +9,15 @@ function toDateArray(date: IsoDate): DateArray {
 export function buildCalendarFile(reminder: Reminder): string {
   const { registration, type, dueDate } = reminder;
   const title = `${formatRegistration(registration)}: ${type} due`;
+  // ics escapes LF and CRLF, but not a lone CR.
+  const vehicleLabel = reminder.vehicleLabel.replace(/\r\n?/g, '\n');
   const { error, value } = createEvent({
     productId: 'PlateTale',
     // With the same uid and a higher sequence, a second import updates the event instead of duplicating it.
     uid: `${registration}-${type}@platetale`,
     sequence: Math.floor(Date.now() / 60_000),
     title,
-    description: `${reminder.vehicleLabel}\n${type} due on ${formatDate(dueDate, 'weekday')}`,
+    description: `${vehicleLabel}\n${type} due on ${formatDate(dueDate, 'weekday')}`,
     start: toDateArray(dueDate),
     end: toDateArray(addToDate(dueDate, 1, 'day')),
     transp: 'TRANSPARENT',
