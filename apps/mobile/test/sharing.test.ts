@@ -55,9 +55,13 @@ describe('the calendar file', () => {
       expect.arrayContaining([
         'DTSTART;VALUE=DATE:20270630',
         'DTEND;VALUE=DATE:20270701',
-        'TRIGGER;VALUE=DATE-TIME:20270616T080000Z',
+        `TRIGGER:-PT${(14 * 24 - 9) * 60}M`,
       ]),
     );
+  });
+
+  it('puts the alarm after the start of the day when there are no lead days', () => {
+    expect(listLines({ fireAt: '2027-06-30T08:00:00.000Z' })).toContain('TRIGGER:PT540M');
   });
 
   it('keeps its id when the date moves', () => {

@@ -1,28 +1,44 @@
-import { addToDate, formatDate, formatRegistration, type IsoDate, type Reminder } from '@platetale/shared';
-import { createEvent, type DateArray } from 'ics';
+import {
+  addToDate,
+  formatDate,
+  formatRegistration,
+  MS_PER_MINUTE,
+  toUkDate,
+  toUkTime,
+  type Reminder,
+} from '@platetale/shared';
+import { generateIcsCalendar, type IcsDuration, type IcsEvent } from 'ts-ics';
 
-function toDateArray(date: IsoDate): DateArray {
-  return [Number(date.slice(0, 4)), Number(date.slice(5, 7)), Number(date.slice(8))];
+/** Returns the wall-clock time from the start of the due date to the fire time. */
+function getAlarmOffset({ dueDate, fireAt }: Reminder): IcsDuration {
+  const fireAtMs = Date.parse(fireAt);
+  const offsetMs = Date.parse(`${toUkDate(fireAtMs)}T${toUkTime(fireAtMs)}:00Z`) - Date.parse(dueDate);
+  return { before: offsetMs < 0, minutes: Math.abs(offsetMs) / MS_PER_MINUTE };
 }
 
 /** Builds an all-day iCalendar event on the due date, with an alarm at the reminder's fire time. */
 export function buildCalendarFile(reminder: Reminder): string {
   const { registration, type, dueDate } = reminder;
-  const title = `${formatRegistration(registration)}: ${type} due`;
-  // ics escapes LF and CRLF, but not a lone CR.
+  const summary = `${formatRegistration(registration)}: ${type} due`;
+  // ts-ics escapes LF but not CR.
   const vehicleLabel = reminder.vehicleLabel.replace(/\r\n?/g, '\n');
-  const { error, value } = createEvent({
-    productId: 'PlateTale',
+  const event: IcsEvent = {
     // With the same uid and a higher sequence, a second import updates the event instead of duplicating it.
     uid: `${registration}-${type}@platetale`,
-    sequence: Math.floor(Date.now() / 60_000),
-    title,
+    sequence: Math.floor(Date.now() / MS_PER_MINUTE),
+    stamp: { date: new Date() },
+    summary,
     description: `${vehicleLabel}\n${type} due on ${formatDate(dueDate, 'weekday')}`,
-    start: toDateArray(dueDate),
-    end: toDateArray(addToDate(dueDate, 1, 'day')),
-    transp: 'TRANSPARENT',
-    alarms: [{ action: 'display', description: title, trigger: Date.parse(reminder.fireAt) }],
-  });
-  if (!value) throw new Error('ics.createEvent rejected the reminder', { cause: error });
-  return value;
+    start: { type: 'DATE', date: new Date(dueDate) },
+    end: { type: 'DATE', date: new Date(addToDate(dueDate, 1, 'day')) },
+    timeTransparent: 'TRANSPARENT',
+    alarms: [
+      {
+        action: 'DISPLAY',
+        description: summary,
+        trigger: { type: 'relative', value: getAlarmOffset(reminder) },
+      },
+    ],
+  };
+  return generateIcsCalendar({ version: '2.0', prodId: '-//PlateTale//Reminders//EN', events: [event] });
 }

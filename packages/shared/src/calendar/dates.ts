@@ -7,7 +7,8 @@ dayjs.extend(utc);
 export type IsoDate = string;
 
 export const DAYS_PER_YEAR = 365.25;
-export const MS_PER_HOUR = 3_600_000;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 export function toUtcDate(epochMs: number): IsoDate {
