@@ -29,6 +29,13 @@ test('a past due date blocks saving', async ({ page }) => {
   expect(await page.evaluate('standIns.reminderScheduler.pending')).toEqual([]);
 });
 
+test('the official date is one tap away after an edit', async ({ page }) => {
+  const officialDate = await page.getByLabel('Due date').inputValue();
+  await page.getByLabel('Due date').fill('2090-05-15');
+  await pressButton(page, /^Use the official date/);
+  await expect(page.getByLabel('Due date')).toHaveValue(officialDate);
+});
+
 test('the editor shows the fire time and the earliest test date', async ({ page }) => {
   await page.getByLabel('Due date').fill('2090-05-15');
   await pressButton(page, 'One day fewer');

@@ -133,6 +133,14 @@ describe('reconciling', () => {
     expect(device.scheduler.pending.map(({ kind }) => kind)).toEqual(['next-year']);
   });
 
+  it('keeps one notification ahead when no official date ever arrives', async () => {
+    const device = await createDeviceWithReminder();
+    device.scheduler.pending = [];
+    vi.setSystemTime('2028-02-03T12:00:00Z');
+    await device.reminderService.reconcileNotifications();
+    expect(listPending(device)).toEqual(['next-year 2029-02-03T09:00']);
+  });
+
   it('keeps a notification that the system is late to deliver', async () => {
     const device = await createDeviceWithReminder();
     vi.setSystemTime('2027-02-03T09:05:00Z');
@@ -142,6 +150,16 @@ describe('reconciling', () => {
 });
 
 describe('following a renewal', () => {
+  it("follows a moved plate again once the user saves the new vehicle's date", async () => {
+    const { reminderService } = await createDeviceWithReminder();
+    const { report } = buildSavedReport({ make: 'AUDI', model: 'A3', motExpiryDate: '2027-09-01' });
+    await reminderService.applyReport(report);
+    expect(await reminderService.saveReminder({ ...buildDraft('2027-09-01'), report })).toMatchObject({
+      vehicleLabel: 'Audi A3',
+      followsPlate: true,
+    });
+  });
+
   it.each([
     ['moves with the official date', {}, {}, '2027-01-20', '2028-02-17'],
     [

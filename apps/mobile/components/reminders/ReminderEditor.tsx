@@ -109,7 +109,7 @@ export function ReminderEditor({
             text={`We have no ${TYPE_NOUNS[type]} date for this vehicle. Choose one below.`}
           />
         )}
-        <ReminderFieldset key={type} form={form} type={type} />
+        <ReminderFieldset key={type} form={form} type={type} officialDueDate={officialDueDate} />
         {existing && <CalendarRow reminder={existing} />}
       </ScrollContent>
     </Screen>

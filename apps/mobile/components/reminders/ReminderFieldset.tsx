@@ -1,4 +1,10 @@
-import { createReminderFieldsSchema, formatDate, getEarliestTestDate, type DueType } from '@platetale/shared';
+import {
+  createReminderFieldsSchema,
+  formatDate,
+  getEarliestTestDate,
+  type DueType,
+  type IsoDate,
+} from '@platetale/shared';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -7,6 +13,7 @@ import { useApp } from '../../hooks/useApp';
 import { useToday } from '../../hooks/useDeviceState';
 import type { ReminderForm } from '../../hooks/useReminderForm';
 import { MIN_TOUCH_TARGET, spacing } from '../../lib/theme';
+import { TextButton } from '../Button';
 import { RowGroup } from '../Card';
 import { FieldError, InlineNote } from '../InlineNote';
 import { Column, Row } from '../Layout';
@@ -42,15 +49,21 @@ function FieldRow({
   );
 }
 
-export function ReminderFieldset({
-  form: { control },
-  type,
-}: {
+interface ReminderFieldsetProps {
   form: ReminderForm;
   type: DueType;
-}): ReactNode {
+  officialDueDate?: IsoDate;
+}
+
+export function ReminderFieldset({
+  form: { control, setValue },
+  type,
+  officialDueDate,
+}: ReminderFieldsetProps): ReactNode {
   const { DateTimeField } = useApp();
-  const { data: validFields } = createReminderFieldsSchema(useToday()).safeParse(useWatch({ control }));
+  const today = useToday();
+  const fields = useWatch({ control });
+  const { data: validFields } = createReminderFieldsSchema(today).safeParse(fields);
   return (
     <>
       <RowGroup>
@@ -67,6 +80,12 @@ export function ReminderFieldset({
           />
         ))}
       </RowGroup>
+      {officialDueDate && officialDueDate >= today && officialDueDate !== fields.dueDate && (
+        <TextButton
+          label={`Use the official date, ${formatDate(officialDueDate, 'short')}`}
+          onPress={() => setValue('dueDate', officialDueDate, { shouldValidate: true })}
+        />
+      )}
       <Controller
         control={control}
         name="leadDays"

@@ -16,7 +16,7 @@ import { Mutex } from 'async-mutex';
 import { UserFacingError } from '../errors';
 import { syncNotifications, type SyncDependencies } from './notificationSync';
 
-export interface ReminderDraft {
+interface ReminderDraft {
   registration: string;
   type: DueType;
   fields: ReminderFields;
@@ -43,12 +43,19 @@ function resolveFireAt(fields: ReminderFields): string {
   return new Date(resolveFireTime(fields.dueDate, fields, Date.now())).toISOString();
 }
 
-function describeVehicle(report: VehicleReport, type: DueType): Partial<Reminder> {
+/** Links a reminder to the report's vehicle. After a plate has moved, only that vehicle's own date relinks it. */
+function getVehicleLink(
+  { report, type, fields }: ReminderDraft,
+  existing: Reminder | undefined,
+): Partial<Reminder> {
+  if (!report) return {};
   const officialDueDate = getOfficialDueDate(report, type, toUkDate(Date.now()));
+  if (existing?.followsPlate === false && fields.dueDate !== officialDueDate) return {};
   return {
     vehicleLabel: formatVehicleLabel(report.vehicle),
     vehicleIdentity: getProviderResults(report),
-    ...(officialDueDate && { officialDueDate }),
+    officialDueDate: officialDueDate ?? existing?.officialDueDate,
+    followsPlate: true,
   };
 }
 
@@ -59,7 +66,8 @@ export function createReminderService(
   const { storedReminders, scheduler } = dependencies;
   const mutex = new Mutex();
 
-  async function saveReminder({ registration, type, fields, report }: ReminderDraft): Promise<Reminder> {
+  async function saveReminder(draft: ReminderDraft): Promise<Reminder> {
+    const { registration, type, fields } = draft;
     const existing = (await storedReminders.read()).find(
       (other) => other.registration === registration && other.type === type,
     );
@@ -74,7 +82,7 @@ export function createReminderService(
         createdAt: new Date().toISOString(),
         followsPlate: true,
       }),
-      ...(report && existing?.followsPlate !== false && describeVehicle(report, type)),
+      ...getVehicleLink(draft, existing),
       ...fields,
       enabled,
       fireAt: resolveFireAt(fields),

@@ -1,4 +1,4 @@
-import { addToDate, formatDate, toUkInstant } from '../calendar';
+import { addToDate, formatDate, toUkInstant, type IsoDate } from '../calendar';
 import { formatRegistration } from '../registration';
 import { getPlannedFireTime } from './fireTime';
 import type { Reminder } from './reminder';
@@ -13,11 +13,19 @@ export interface PlannedNotification {
   body: string;
 }
 
-function listAllNotifications(reminder: Reminder): PlannedNotification[] {
+/** Returns the first anniversary of the due date whose notification is still ahead. */
+function getNextAnniversary(reminder: Reminder, nowMs: number): IsoDate {
+  let yearCount = 1;
+  while (getPlannedFireTime(addToDate(reminder.dueDate, yearCount, 'year'), reminder) <= nowMs)
+    yearCount += 1;
+  return addToDate(reminder.dueDate, yearCount, 'year');
+}
+
+function listAllNotifications(reminder: Reminder, nowMs: number): PlannedNotification[] {
   const { type, dueDate, vehicleLabel } = reminder;
   const subject = `${formatRegistration(reminder.registration)}: ${type}`;
   const sentenceStart = `The ${type === 'MOT' ? 'MOT' : 'tax'} for your ${vehicleLabel}`;
-  const nextDueDate = addToDate(dueDate, 1, 'year');
+  const nextDueDate = getNextAnniversary(reminder, nowMs);
   const lastCoveredDate = type === 'MOT' ? dueDate : addToDate(dueDate, -1, 'day');
 
   const lead: PlannedNotification = {
@@ -46,7 +54,9 @@ function listAllNotifications(reminder: Reminder): PlannedNotification[] {
 
 /** Returns the reminder's notifications that are still ahead, soonest first. */
 export function listUpcomingNotifications(reminder: Reminder, nowMs: number): PlannedNotification[] {
-  return reminder.enabled ? listAllNotifications(reminder).filter(({ fireAtMs }) => fireAtMs > nowMs) : [];
+  return reminder.enabled
+    ? listAllNotifications(reminder, nowMs).filter(({ fireAtMs }) => fireAtMs > nowMs)
+    : [];
 }
 
 /** Trims each reminder's list to fit the system's limit. Every list's first entry outranks any second one. */
