@@ -25,6 +25,20 @@ test("a trouble spot opens that system's defects", async ({ page }) => {
   await expectText(page, /Brake pads wearing thin/);
 });
 
+for (const [figure, expected] of [
+  [/5\.0 years old/, '5.0 years'],
+  ['40 days left', '40 days left'],
+  ['Latest reading', '37,000 mi'],
+  [/^Passed first time/, '33.3%'],
+  [/^Yearly tax/, 'About £200'],
+]) {
+  test(`${figure} opens a sheet with the vehicle's own numbers`, async ({ page }) => {
+    await openReport(page, 'AB12CDE');
+    await pressButton(page, figure);
+    await expect(page.getByRole('dialog')).toContainText(expected);
+  });
+}
+
 test('an advertised mileage below the last reading is called out', async ({ page }) => {
   await openReport(page, 'AB12CDE');
   await pressButton(page, /^Check the advertised mileage/);

@@ -63,6 +63,7 @@ async function startDevelopment(): Promise<void> {
   await concurrently([{ command, cwd: DEV_DIRECTORY, env }], { prefix: 'none' }).result;
 }
 
+// concurrently stops Expo on a signal. The backend runs in this process and ends with it.
 startDevelopment().then(
   () => process.exit(0),
   (error: unknown) => {

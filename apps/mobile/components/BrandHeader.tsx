@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Path, Rect, Svg } from 'react-native-svg';
 
-import { colors, spacing } from '../lib/theme';
+import { colors, HEADER_HEIGHT, spacing } from '../lib/theme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -36,7 +36,7 @@ export function Wordmark(): ReactNode {
 export function BrandHeader(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Row spread style={[styles.header, { paddingTop: insets.top + 6 }]}>
+    <Row spread style={[styles.header, { paddingTop: insets.top, minHeight: insets.top + HEADER_HEIGHT }]}>
       <Wordmark />
       <IconButton label="Settings" icon="settings-outline" onPress={() => router.push('/settings')} />
     </Row>
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   header: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    paddingBottom: 6,
+
     backgroundColor: colors.page,
   },
 });

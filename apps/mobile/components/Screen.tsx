@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, MIN_TOUCH_TARGET, spacing } from '../lib/theme';
+import { colors, HEADER_HEIGHT, MIN_TOUCH_TARGET, spacing } from '../lib/theme';
 import { IconButton } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -66,6 +66,6 @@ export const screenStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  header: { minHeight: 60, paddingHorizontal: spacing.xs },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.xs },
   headerAction: { width: MIN_TOUCH_TARGET },
 });

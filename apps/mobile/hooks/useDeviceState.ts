@@ -1,9 +1,7 @@
-import { toUkDate, type IsoDate } from '@platetale/shared';
+import { MS_PER_MINUTE, toUkDate, type IsoDate } from '@platetale/shared';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-const MS_PER_MINUTE = 60_000;
 
 function subscribeToForeground(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {

@@ -56,6 +56,7 @@ export const typography = {
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { small: 6, card: 12, sheet: 20, round: 999 } as const;
 export const MIN_TOUCH_TARGET = 48;
+export const HEADER_HEIGHT = 60;
 
 /** Returns the translucent fill and border of a badge or banner. */
 export function getTint(color: Tone | 'accent'): { backgroundColor: string; borderColor: string } {

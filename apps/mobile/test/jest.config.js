@@ -1,8 +1,10 @@
+const path = require('node:path');
+
 module.exports = {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
-    rootDir: `${__dirname}/..`,
+    rootDir: path.dirname(require.resolve('../package.json')),
     testMatch: ['<rootDir>/test/native/*.native.{ts,tsx}'],
     setupFiles: ['<rootDir>/test/native/setup.ts'],
     clearMocks: true,
@@ -14,7 +16,7 @@ module.exports = {
       ],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|gifted-charts-core|nanoid|html-element-attributes))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|gifted-charts-core|html-element-attributes))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

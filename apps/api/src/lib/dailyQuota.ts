@@ -1,6 +1,7 @@
+import { MS_PER_HOUR } from '@platetale/shared';
+
 import { ProviderError } from './errors';
 
-const MS_PER_HOUR = 3_600_000;
 const USABLE_SHARE = 0.99;
 
 export interface DailyQuota {

@@ -1,8 +1,9 @@
-import { formatVehicleLabel, listHeaderLines, type ReportAnalysis } from '@platetale/shared';
+import { explainAge, formatVehicleLabel, listHeaderLines, type ReportAnalysis } from '@platetale/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../lib/theme';
+import { Explainable } from '../Explainable';
 import { Plate } from '../Plate';
 import { Text } from '../Text';
 import { StatusCard } from './StatusCard';
@@ -16,11 +17,13 @@ export function ReportHeader({ analysis }: { analysis: ReportAnalysis }): ReactN
         <Text variant="heading" role="heading">
           {formatVehicleLabel(vehicle)}
         </Text>
-        {listHeaderLines(vehicle, options.today).map((line) => (
-          <Text key={line} color="muted">
-            {line}
-          </Text>
-        ))}
+        <Explainable getExplanation={() => explainAge(vehicle, options.today)}>
+          {listHeaderLines(vehicle, options.today).map((line) => (
+            <Text key={line} color="muted">
+              {line}
+            </Text>
+          ))}
+        </Explainable>
       </View>
       <View style={styles.cards}>
         <StatusCard title="MOT" status={motStatus} />

@@ -1,9 +1,16 @@
-import { formatInteger, type DueStatus } from '@platetale/shared';
+import {
+  explainCountdown,
+  formatInteger,
+  type Countdown,
+  type DueStatus,
+  type Tone,
+} from '@platetale/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getTint, spacing } from '../../lib/theme';
 import { Card } from '../Card';
+import { Explainable } from '../Explainable';
 import { ExternalLinkButton } from '../ExternalLinkButton';
 import { Icon, TONE_ICONS } from '../Icon';
 import { Row } from '../Layout';
@@ -12,22 +19,29 @@ import { Text } from '../Text';
 /** Below this width at the user's text size, the two cards stack. */
 const MIN_CARD_WIDTH = 136;
 
-function Headline({ status: { countdown, label, tone } }: { status: DueStatus }): ReactNode {
-  if (!countdown || countdown.daysLeft <= 0) {
-    return (
-      <Text variant="title" color={tone} style={styles.textHeadline}>
-        {countdown?.text ?? label}
-      </Text>
-    );
-  }
+function TextHeadline({ text, tone }: { text: string; tone: Tone }): ReactNode {
+  return (
+    <Text variant="title" color={tone} style={styles.textHeadline}>
+      {text}
+    </Text>
+  );
+}
+
+function CountdownHeadline({ countdown, tone }: { countdown: Countdown; tone: Tone }): ReactNode {
   const figure = formatInteger(countdown.daysLeft);
   return (
-    <View accessible style={styles.countdown}>
-      <Text variant="figure" color={tone}>{`${figure} `}</Text>
-      <Text variant="bodyStrong" color={tone}>
-        {countdown.text.slice(figure.length + 1)}
-      </Text>
-    </View>
+    <Explainable getExplanation={() => explainCountdown(countdown)}>
+      {countdown.daysLeft > 0 ? (
+        <View style={styles.countdown}>
+          <Text variant="figure" color={tone}>{`${figure} `}</Text>
+          <Text variant="bodyStrong" color={tone}>
+            {countdown.text.slice(figure.length + 1)}
+          </Text>
+        </View>
+      ) : (
+        <TextHeadline text={countdown.text} tone={tone} />
+      )}
+    </Explainable>
   );
 }
 
@@ -53,7 +67,11 @@ export function StatusCard({ title, status }: { title: string; status: DueStatus
           )}
         </Row>
       </Row>
-      <Headline status={status} />
+      {countdown ? (
+        <CountdownHeadline countdown={countdown} tone={tone} />
+      ) : (
+        <TextHeadline text={label} tone={tone} />
+      )}
       {details.map((detail) => (
         <Text key={detail} variant="caption" color="muted">
           {detail}
@@ -65,7 +83,7 @@ export function StatusCard({ title, status }: { title: string; status: DueStatus
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.xs, padding: 14 },
+  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
   label: { flexShrink: 1 },
   textHeadline: { paddingVertical: spacing.md },
   countdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },

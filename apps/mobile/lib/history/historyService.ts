@@ -7,7 +7,7 @@ const MAX_ENTRY_COUNT = 100;
 
 type VehicleName = Pick<SearchEntry, 'registration' | 'label'>;
 
-export interface DeletedEntry {
+interface DeletedEntry {
   entry: SearchEntry;
   saved?: SavedReport;
 }

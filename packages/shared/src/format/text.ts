@@ -1,10 +1,5 @@
-/** Upper-cases the first character and leaves the rest unchanged. */
-export function capitaliseText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 export function toSentenceCase(text: string): string {
-  return capitaliseText(text.toLowerCase());
+  return text.charAt(0).toUpperCase() + text.slice(1).toLowerCase();
 }
 
 /** Joins items as prose: "a", "a and b", "a, b and c". */

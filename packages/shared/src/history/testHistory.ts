@@ -22,7 +22,7 @@ export interface DatedTest extends HistoryTest {
 }
 
 /** A test with its retests: a failure and what follows it within 60 days, up to a pass. */
-export interface Visit {
+interface Visit {
   /** The date of the first test. */
   date: IsoDate;
   /** Oldest first. */

@@ -22,7 +22,7 @@ export interface YearChart {
   bars: { year: number; value?: number; flagTone?: Tone }[];
 }
 
-export interface OdometerPoint {
+interface OdometerPoint {
   /** Position along the time axis, from 0 to 1. */
   position: number;
   value: number;

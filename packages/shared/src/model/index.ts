@@ -1,6 +1,6 @@
 export * from './apiError';
 export type * from './finding';
-export type { Defect, DefectBody, MotTest, MotTestBody } from './motTest';
+export type { Defect, MotTest, MotTestBody } from './motTest';
 export type * from './presentation';
 export * from './report';
 export * from './searchEntry';

@@ -21,7 +21,7 @@ export const motTestBodySchema = z.object({
   defects: z.array(defectBodySchema),
 });
 
-export type DefectBody = z.infer<typeof defectBodySchema>;
+type DefectBody = z.infer<typeof defectBodySchema>;
 export type MotTestBody = z.infer<typeof motTestBodySchema>;
 
 export interface Defect extends DefectBody {

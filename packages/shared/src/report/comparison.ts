@@ -7,7 +7,7 @@ import type { ReportAnalysis } from './analysis';
 
 export const COMPARISON_SIZE = { min: 2, max: 4 };
 
-export interface ComparisonCell {
+interface ComparisonCell {
   value: string;
   tone?: Tone;
 }

@@ -1,6 +1,6 @@
-import { countDaysBetween, DAYS_PER_YEAR, type IsoDate } from '../calendar';
+import { countDaysBetween, DAYS_PER_YEAR, formatDate, type IsoDate } from '../calendar';
 import { roundToOneDecimal } from '../format';
-import type { Vehicle } from '../model';
+import type { Explanation, Vehicle } from '../model';
 
 /** Returns the date that age counts from: first use, or else 1 July of the year of manufacture. */
 export function getAgeStartDate(vehicle: Vehicle): IsoDate | undefined {
@@ -17,4 +17,19 @@ export function getAgeYears(vehicle: Vehicle, date: IsoDate): number | undefined
 
 export function formatAge(ageYears: number): string {
   return `${ageYears.toFixed(1)} years`;
+}
+
+export function explainAge(vehicle: Vehicle, today: IsoDate): Explanation {
+  const startDate = getAgeStartDate(vehicle);
+  const ageYears = getAgeYears(vehicle, today);
+  return {
+    title: 'Age',
+    summary:
+      'The time since it was first used. Without that date, we count from 1 July of the year it was made.',
+    rows: [
+      { label: 'Counted from', value: startDate ? formatDate(startDate) : 'Not recorded' },
+      { label: 'Today', value: formatDate(today) },
+      { label: 'Age', value: ageYears === undefined ? 'Not recorded' : formatAge(ageYears) },
+    ],
+  };
 }

@@ -26,7 +26,7 @@ function formatWord(word: string): string {
 }
 
 /** Converts a provider's make or model to its usual case: "Ford", "BMW", "CR-V". */
-export function formatName(name: string): string {
+function formatName(name: string): string {
   return name
     .toUpperCase()
     .replace(/[^\s\-./()+!&]+/g, formatWord)
