@@ -1,5 +1,6 @@
 import {
   buildComparison,
+  COMPARISON_SIZE,
   formatDate,
   formatRegistration,
   formatVehicleLabel,
@@ -80,7 +81,7 @@ function TableRow({
         {cells.map(({ value, tone }, index) => (
           <Text
             key={registrations[index]}
-            variant={cells.length > 3 ? 'captionStrong' : 'bodyStrong'}
+            variant={cells.length === COMPARISON_SIZE.max ? 'captionStrong' : 'bodyStrong'}
             color={tone}
             style={styles.cell}
           >
@@ -113,7 +114,11 @@ export function ComparisonTable({ registrations }: { registrations: string[] }):
     <ScrollView
       horizontal
       bounces={false}
-      contentContainerStyle={[styles.table, { minWidth: MIN_COLUMN_WIDTH * fontScale * vehicles.length }]}
+      contentContainerStyle={[
+        styles.table,
+        vehicles.length === COMPARISON_SIZE.max && styles.fullTable,
+        { minWidth: MIN_COLUMN_WIDTH * fontScale * vehicles.length },
+      ]}
     >
       <View style={[styles.cells, styles.header]}>
         {vehicles.map((vehicle) => (
@@ -132,7 +137,8 @@ export function ComparisonTable({ registrations }: { registrations: string[] }):
 }
 
 const styles = StyleSheet.create({
-  table: { width: '100%', flexDirection: 'column', paddingHorizontal: spacing.xs },
+  table: { width: '100%', flexDirection: 'column', paddingHorizontal: spacing.lg },
+  fullTable: { paddingHorizontal: spacing.xs },
   header: { paddingHorizontal: spacing.sm + 1, paddingBottom: spacing.sm },
   headerCell: { justifyContent: 'flex-start', gap: spacing.xs },
   body: { flex: 1 },

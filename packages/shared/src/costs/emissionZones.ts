@@ -57,7 +57,7 @@ export interface EmissionZones {
   explanation: Explanation;
 }
 
-function judgeZone(
+function evaluateZone(
   zone: Zone,
   vehicleClass: ZoneVehicleClass,
   compliance: Compliance,
@@ -91,7 +91,7 @@ export function assessEmissionZones(vehicle: Vehicle, today: IsoDate): EmissionZ
   const compliance = checkCompliance(vehicle, vehicleClass);
 
   const toRow = (zone: Zone): Required<LabelledValue> => {
-    const [result, tone] = judgeZone(zone, vehicleClass, compliance, zone.mayExempt(vehicle, today));
+    const [result, tone] = evaluateZone(zone, vehicleClass, compliance, zone.mayExempt(vehicle, today));
     const needsCondition = knownClass === 'unknown' && result !== 'Cannot tell';
     return { label: zone.name, value: needsCondition ? `${result}, if this is a car` : result, tone };
   };

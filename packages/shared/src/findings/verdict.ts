@@ -34,7 +34,7 @@ function describeMissingEvidence(history: TestHistory): Omit<HistoryVerdict, 'ki
   };
 }
 
-/** Missing data is never an all-clear. Returns `undefined` when the findings tell the whole story. */
+/** Missing data is never an all-clear. Returns `undefined` when there are findings and no data is missing. */
 export function getHistoryVerdict(history: TestHistory, findings: Finding[]): HistoryVerdict | undefined {
   const missingEvidence = describeMissingEvidence(history);
   if (missingEvidence) return { kind: 'cannot-judge', ...missingEvidence };

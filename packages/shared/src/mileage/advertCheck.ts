@@ -27,7 +27,7 @@ export function getLifetimeRate(
     : undefined;
 }
 
-function judgeIncrease(
+function classifyIncrease(
   increase: number,
   expectedIncrease: number,
   { unit }: AnalysisOptions,
@@ -79,7 +79,7 @@ export function checkAdvertisedMileage(
     mileage.lastYear?.miles ?? getLifetimeRate(mileage, vehicle) ?? options.baselineAnnualMiles;
   const expectedIncrease =
     (annualRate * Math.max(0, countDaysBetween(latestReading.date, today))) / DAYS_PER_YEAR;
-  const result = judgeIncrease(advertisedMiles - latestReading.miles, expectedIncrease, options);
+  const result = classifyIncrease(advertisedMiles - latestReading.miles, expectedIncrease, options);
   const rows = [
     {
       label: `MOT on ${formatDate(latestReading.date, 'short')}`,

@@ -69,7 +69,12 @@ const CELL_BUILDERS: Record<string, CellBuilder> = {
     return ageYears === undefined ? CANNOT_TELL : { value: formatAge(ageYears) };
   },
   'Latest mileage': requireHistory(({ mileage, options }) =>
-    mileage.latestReading ? { value: formatDistance(mileage.latestReading.miles, options.unit) } : NOT_ENOUGH,
+    mileage.latestReading
+      ? {
+          value: formatDistance(mileage.latestReading.miles, options.unit),
+          tone: mileage.minimumMiles ? mileage.worstDiscrepancy?.tone : undefined,
+        }
+      : NOT_ENOUGH,
   ),
   'Against average': requireHistory(({ mileage: { lifetime, minimumMiles } }) => {
     if (!lifetime) return NOT_ENOUGH;
