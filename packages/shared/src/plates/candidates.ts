@@ -15,10 +15,11 @@ const SCORES = {
   partOfLine: -3,
   joinedLines: -1,
   unusualSpacing: -2,
+  correctionAcrossSpace: -3,
   postcode: -4,
   clutterWord: -5,
-  onlyLettersOrDigits: -3,
-  unspacedWordOrNumber: -3,
+  onlyLettersOrDigits: -1,
+  unspacedWordOrNumber: -5,
   halvedHeight: -6,
 };
 
@@ -31,15 +32,15 @@ interface Candidate {
 function scoreMatch({ registration, formatScore, correctionCount }: PlateMatch, span: TextSpan): number {
   const { words } = span;
   const hasOneCharacterClass = /^(\d+|\D+)$/.test(words.join(''));
+  const hasUnusualSpacing =
+    words.length > 1 &&
+    words.join(' ').lastIndexOf(' ') !== formatRegistration(registration).lastIndexOf(' ');
   const adjustments: [boolean, number][] = [
     [correctionCount === 0 && !span.isPartOfLine && !span.overlapsPostcode, SCORES.exactWholeLine],
     [span.isPartOfLine, SCORES.partOfLine],
     [span.isJoinedFromTwoLines, SCORES.joinedLines],
-    [
-      words.length > 1 &&
-        words.join(' ').lastIndexOf(' ') !== formatRegistration(registration).lastIndexOf(' '),
-      SCORES.unusualSpacing,
-    ],
+    [hasUnusualSpacing, SCORES.unusualSpacing],
+    [hasUnusualSpacing && correctionCount > 0, SCORES.correctionAcrossSpace],
     [span.overlapsPostcode, SCORES.postcode],
     [words.some((word) => CLUTTER_WORD.test(word)), SCORES.clutterWord],
     [hasOneCharacterClass, SCORES.onlyLettersOrDigits],
