@@ -66,3 +66,12 @@ export async function editLookups(page, editBody) {
     await route.fulfill({ response, json });
   });
 }
+
+/** Answers lookups with the backend's reply for `registration`, whichever plate was requested. */
+export async function redirectLookups(page, registration, routeOptions) {
+  await page.route(
+    LOOKUP_URL,
+    (route) => route.continue({ url: new URL(registration, route.request().url()).href }),
+    routeOptions,
+  );
+}

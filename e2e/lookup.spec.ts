@@ -7,6 +7,7 @@ import {
   openReport,
   pressButton,
   recordLookups,
+  redirectLookups,
   submitSearch,
 } from './actions';
 
@@ -38,11 +39,7 @@ test('a stalled lookup shows the skeleton and then Retry', async ({ page }) => {
 });
 
 test('Retry recovers from an outage', async ({ page }) => {
-  await page.route(
-    LOOKUP_URL,
-    (route) => route.continue({ url: route.request().url().replace('AB12CDE', 'ER53OUT') }),
-    { times: 1 },
-  );
+  await redirectLookups(page, 'ER53OUT', { times: 1 });
   await submitSearch(page, 'AB12CDE');
   await expectText(page, 'The records service is not responding');
   await pressButton(page, 'Retry');

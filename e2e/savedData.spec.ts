@@ -10,6 +10,7 @@ import {
   openReport,
   pressButton,
   recordLookups,
+  redirectLookups,
   submitSearch,
 } from './actions';
 
@@ -46,9 +47,7 @@ for (const [errorPlate, message] of [
 ]) {
   test(`"${message}" on refresh is a banner over the saved report`, async ({ page }) => {
     await openReport(page, 'AB12CDE');
-    await page.route(LOOKUP_URL, (route) =>
-      route.continue({ url: route.request().url().replace('AB12CDE', errorPlate) }),
-    );
+    await redirectLookups(page, errorPlate);
     await pressButton(page, 'Refresh');
     await expectText(page, new RegExp(`^${message}. Showing data from`));
     await expect(page.getByLabel('Total tests 6')).toBeVisible();

@@ -1,3 +1,4 @@
+import { hasFailedHalf } from '@platetale/shared';
 import type { FastifyBaseLogger } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
@@ -36,10 +37,10 @@ export function createVehicleService(
       if (cachedBody) return cachedBody;
 
       const [mot, tax] = await Promise.all([lookUpMot(registration), lookUpTax(registration)]);
-      const body = Buffer.from(JSON.stringify(mergeAnswers(registration, { mot, tax })));
-      const hasFailedHalf = [mot, tax].some(({ outcome }) => outcome === 'failed' || outcome === 'throttled');
+      const report = mergeAnswers(registration, { mot, tax });
+      const body = Buffer.from(JSON.stringify(report));
       const ttl = getOldestFetchTime({ mot, tax }) + CACHE_TTL_MS - Date.now();
-      if (!hasFailedHalf && ttl > 0) bodyCache.set(registration, body, { ttl });
+      if (!hasFailedHalf(report) && ttl > 0) bodyCache.set(registration, body, { ttl });
       return body;
     },
   };

@@ -1,4 +1,10 @@
-import type { DueType, Reminder, ReminderFields, VehicleReport } from '@platetale/shared';
+import {
+  DUE_TYPES,
+  type DueType,
+  type Reminder,
+  type ReminderFields,
+  type VehicleReport,
+} from '@platetale/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
@@ -17,7 +23,6 @@ import { CalendarRow } from './CalendarRow';
 import { PermissionBanner } from './PermissionBanner';
 import { ReminderFieldset } from './ReminderFieldset';
 
-const TYPES: DueType[] = ['MOT', 'Tax'];
 const TYPE_NOUNS = { MOT: 'MOT', Tax: 'tax' };
 
 interface ReminderEditorProps {
@@ -102,7 +107,7 @@ export function ReminderEditor({
             icon="checkmark-circle-outline"
           >{`${savedType} reminder saved. Set one for the ${TYPE_NOUNS[type]} too?`}</Banner>
         )}
-        <SegmentedControl label="Reminder type" options={TYPES} value={type} onChange={setType} />
+        <SegmentedControl label="Reminder type" options={DUE_TYPES} value={type} onChange={setType} />
         {!existing && !officialDueDate && (
           <InlineNote
             tone="caution"

@@ -17,7 +17,6 @@ import { Text } from '../Text';
 import { ChartFrame, PLOT_INSET, type PlotLayout } from './ChartFrame';
 
 const MAX_BAR_WIDTH = 32;
-const MAX_YEAR_LABELS = 8;
 const FLAG_SIZE = 18;
 
 function Flag({ tone }: { tone: Tone }): ReactNode {
@@ -73,11 +72,10 @@ export function YearChart({ analysis: { mileage, options } }: { analysis: Report
   const chart = buildYearChart(mileage, options);
   if (!chart) return null;
 
-  const { bars } = chart;
+  const { bars, labelStep } = chart;
   const explanation = explainMilesPerYear(mileage, options.unit);
-  const labelStep = Math.ceil(bars.length / MAX_YEAR_LABELS);
   const xLabels = bars
-    .map(({ year }, index) => ({ text: `’${String(year).slice(2)}`, position: (index + 0.5) / bars.length }))
+    .map(({ year, position }) => ({ text: `’${String(year).slice(2)}`, position }))
     .filter((_label, index) => (bars.length - 1 - index) % labelStep === 0);
   const flaggedYears = formatList(bars.filter((bar) => bar.flagTone).map((bar) => String(bar.year)));
   return (

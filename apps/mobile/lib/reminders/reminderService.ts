@@ -1,5 +1,6 @@
 import {
   createReminderFieldsSchema,
+  DUE_TYPES,
   followRenewal,
   formatVehicleLabel,
   getOfficialDueDate,
@@ -66,11 +67,14 @@ export function createReminderService(
   const { storedReminders, scheduler } = dependencies;
   const mutex = new Mutex();
 
+  async function findReminder(registration: string, type: DueType): Promise<Reminder | undefined> {
+    const reminders = await storedReminders.read();
+    return reminders.find((reminder) => reminder.registration === registration && reminder.type === type);
+  }
+
   async function saveReminder(draft: ReminderDraft): Promise<Reminder> {
     const { registration, type, fields } = draft;
-    const existing = (await storedReminders.read()).find(
-      (other) => other.registration === registration && other.type === type,
-    );
+    const existing = await findReminder(registration, type);
     // The prompt can stay open for minutes, so the fire time is resolved after it.
     const enabled = await scheduler.requestPermission();
     const reminder: Reminder = {
@@ -110,11 +114,8 @@ export function createReminderService(
   }
 
   async function applyReport(report: VehicleReport): Promise<void> {
-    for (const type of ['MOT', 'Tax']) {
-      const reminders = await storedReminders.read();
-      const reminder = reminders.find(
-        (other) => other.registration === report.vehicle.registration && other.type === type,
-      );
+    for (const type of DUE_TYPES) {
+      const reminder = await findReminder(report.vehicle.registration, type);
       const renewed = reminder && followRenewal(reminder, report, Date.now());
       if (renewed !== reminder) await syncNotifications(dependencies, renewed);
     }

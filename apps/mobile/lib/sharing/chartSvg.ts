@@ -6,7 +6,6 @@ import { PRINT_TONES } from './printStyles';
 const PLOT = { left: 36, top: 8, width: 270, height: 110 };
 const DATA_COLOR = '#C99700';
 const MAX_BAR_WIDTH = 28;
-const MAX_YEAR_LABELS = 8;
 
 function toX(position: number): number {
   return PLOT.left + position * PLOT.width;
@@ -32,12 +31,10 @@ function renderFrame(axis: ChartAxis, elements: string[]): string {
   return `<svg viewBox="0 0 322 138" fill="${PRINT_TONES.neutral}">${[...gridLines, ...elements].join('')}</svg>`;
 }
 
-export function renderYearChart({ axis, bars, averageValue }: YearChart): string {
+export function renderYearChart({ axis, bars, averageValue, labelStep }: YearChart): string {
   const barWidth = Math.min(MAX_BAR_WIDTH, (PLOT.width / bars.length) * 0.6);
-  const labelStep = Math.ceil(bars.length / MAX_YEAR_LABELS);
   const baseY = toY(0, axis);
-  const elements = bars.flatMap(({ year, value = 0, flagTone }, index) => {
-    const position = (index + 0.5) / bars.length;
+  const elements = bars.flatMap(({ year, position, value = 0, flagTone }, index) => {
     const x = toX(position);
     const y = toY(value, axis);
     return [

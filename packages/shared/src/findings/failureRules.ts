@@ -14,6 +14,10 @@ import { isUnresolvedItem } from './unresolvedFailure';
 /** Failures of one system further apart than this are separate repairs, not a pattern. */
 const MAX_REPEAT_INTERVAL_YEARS = 5;
 
+function getSeverityByRecency(items: LoggedDefect[], context: FindingContext): DefectFinding['severity'] {
+  return items.some((item) => isRecentItem(item, context)) ? 'caution' : 'note';
+}
+
 export function findStructuralCorrosion(
   unreportedItems: LoggedDefect[],
   context: FindingContext,
@@ -28,7 +32,7 @@ export function findStructuralCorrosion(
   return [
     {
       kind: 'structural-corrosion',
-      severity: items.some((item) => isRecentItem(item, context)) ? 'caution' : 'note',
+      severity: getSeverityByRecency(items, context),
       title: 'Corrosion of the structure',
       detail: `Rust on the ${formatComponents(items)} was listed in ${formatItemYears(items)}${failureText}.`,
       sellerQuestion: 'Has the rust been welded or treated, and can I see underneath?',
@@ -73,7 +77,7 @@ export function findRepeatedFailures(
     return [
       {
         kind: 'repeated-failure',
-        severity: items.some((item) => isRecentItem(item, context)) ? 'caution' : 'note',
+        severity: getSeverityByRecency(items, context),
         title: `Failed on ${formatSystems(items)} at ${visitCount} visits`,
         detail: describeRepeatedFailure(items, context),
         sellerQuestion: `What work has been done on the ${formatSystems(items)}, and are there receipts?`,
@@ -94,7 +98,7 @@ export function findDangerousDefects(
   return [
     {
       kind: 'dangerous-defect',
-      severity: items.some((item) => isRecentItem(item, context)) ? 'caution' : 'note',
+      severity: getSeverityByRecency(items, context),
       title: `Dangerous ${items.length === 1 ? 'defect' : 'defects'} in ${formatItemYears(items)}`,
       detail: `A tester marked the ${formatComponents(items)} as dangerous.`,
       sellerQuestion: 'Who repaired it, and is there a receipt?',

@@ -6,6 +6,7 @@ import type { MileageAnalysis } from './mileageAnalysis';
 
 const MAX_AXIS_SECTIONS = 4;
 const MAX_YEAR_LABELS = 5;
+const MAX_BAR_LABELS = 8;
 /** About one slice for each dot's width on a phone. */
 const TIME_SLICE_COUNT = 40;
 
@@ -19,7 +20,10 @@ export interface ChartAxis {
 export interface YearChart {
   axis: ChartAxis;
   averageValue: number;
-  bars: { year: number; value?: number; flagTone?: Tone }[];
+  /** `position` is the bar's centre, from 0 to 1. */
+  bars: { year: number; position: number; value?: number; flagTone?: Tone }[];
+  /** One bar in this many has room for a label. */
+  labelStep: number;
 }
 
 interface OdometerPoint {
@@ -56,12 +60,18 @@ export function buildYearChart(
 ): YearChart | undefined {
   if (years.length === 0) return undefined;
   const averageValue = convertFromMiles(baselineAnnualMiles, unit);
-  const bars = years.map(({ year, miles, discrepancy }) => ({
+  const bars = years.map(({ year, miles, discrepancy }, index) => ({
     year,
+    position: (index + 0.5) / years.length,
     value: miles === undefined ? undefined : convertFromMiles(miles, unit),
     flagTone: discrepancy?.tone,
   }));
-  return { axis: buildAxis([averageValue, ...bars.map((bar) => bar.value ?? 0)]), averageValue, bars };
+  return {
+    axis: buildAxis([averageValue, ...bars.map((bar) => bar.value ?? 0)]),
+    averageValue,
+    bars,
+    labelStep: Math.ceil(bars.length / MAX_BAR_LABELS),
+  };
 }
 
 /** Returns the value at `position` on the line through `points`, or the nearest end's value beyond it. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { IsoDate } from '../calendar';
 import { providersSchema } from '../model';
+import { DUE_TYPES } from '../status';
 
 export const MAX_LEAD_DAYS = 60;
 export const DEFAULT_REMINDER_TIMING = { leadDays: 14, notifyTime: '09:00', notifyOnLastDay: false };
@@ -17,7 +18,7 @@ export const reminderSchema = reminderFieldsSchema.extend({
   id: z.uuid(),
   registration: z.string(),
   vehicleLabel: z.string(),
-  type: z.enum(['MOT', 'Tax']),
+  type: z.enum(DUE_TYPES),
   enabled: z.boolean(),
   scheduledNotificationId: z.string().optional(),
   createdAt: z.iso.datetime(),

@@ -105,11 +105,15 @@ export function applyRefresh(
   };
 }
 
+export function hasFailedHalf(report: VehicleReport): boolean {
+  return Object.values(getProviderResults(report)).some(
+    ({ outcome }) => outcome === 'failed' || outcome === 'throttled',
+  );
+}
+
 /** True within 24 hours of the last check, unless a half failed then. */
 export function isReportFresh({ report, checkedAt }: SavedReport, nowMs: number): boolean {
   const ageMs = nowMs - Date.parse(checkedAt);
-  const hasFailedHalf = Object.values(getProviderResults(report)).some(
-    ({ outcome }) => outcome === 'failed' || outcome === 'throttled',
-  );
-  return ageMs >= 0 && ageMs < MS_PER_DAY && !hasFailedHalf;
+
+  return ageMs >= 0 && ageMs < MS_PER_DAY && !hasFailedHalf(report);
 }

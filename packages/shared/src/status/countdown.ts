@@ -4,7 +4,8 @@ import type { Explanation, Tone } from '../model';
 
 const CAUTION_THRESHOLD_DAYS = 30;
 
-export type DueType = 'MOT' | 'Tax';
+export const DUE_TYPES = ['MOT', 'Tax'] as const;
+export type DueType = (typeof DUE_TYPES)[number];
 
 export interface Countdown {
   today: IsoDate;
