@@ -83,6 +83,18 @@ describe('findings about defects', () => {
     expect(findings[1]).toMatchObject({ severity: 'caution', title: 'Failed on brakes at 3 visits' });
   });
 
+  it('does not report unresolved rust as a repeated structure failure too', () => {
+    const tests = buildHistory({
+      2024: [['Major', 'Chassis cracked']],
+      2025: [['Advisory', 'Rear Sub-frame corroded']],
+    });
+    const failure = buildFailure('2026-12-01', 80_000, { defects: [buildDefect(...RUST_FAILURE)] });
+    expect(listGrades([...tests, failure])).toEqual([
+      'serious unresolved-failure',
+      'caution structural-corrosion',
+    ]);
+  });
+
   it('links a finding to its tests, newest first', () => {
     const [finding] = buildAnalysis({
       tests: buildHistory({ 2022: [PIPE_FAILURE], 2025: [PIPE_FAILURE] }),

@@ -18,12 +18,14 @@ function getSeverityByRecency(items: LoggedDefect[], context: FindingContext): D
   return items.some((item) => isRecentItem(item, context)) ? 'caution' : 'note';
 }
 
+function isStructuralCorrosion(item: LoggedDefect): boolean {
+  return item.system === 'structure' && item.isCorrosion;
+}
+
 export function findStructuralCorrosion(
   unreportedItems: LoggedDefect[],
   context: FindingContext,
 ): DefectFinding[] {
-  const isStructuralCorrosion = (item: LoggedDefect): boolean =>
-    item.system === 'structure' && item.isCorrosion;
   if (!unreportedItems.some(isStructuralCorrosion)) return [];
 
   const items = context.defectLog.flat().filter(isStructuralCorrosion);
@@ -68,7 +70,7 @@ export function findRepeatedFailures(
   // An unresolved failure has its own finding, but leaving it out here would understate the count.
   const unresolvedItems = context.defectLog.at(-1)?.filter((item) => isUnresolvedItem(item, context)) ?? [];
   const failures = selectRelevantItems([...unreportedItems, ...unresolvedItems], context).filter(
-    (item) => item.causedFailure && item.system !== 'other',
+    (item) => item.causedFailure && item.system !== 'other' && !isStructuralCorrosion(item),
   );
   return [...new Set(failures.map((item) => item.system))].flatMap((system): DefectFinding[] => {
     const items = selectLatestRun(failures.filter((item) => item.system === system));
